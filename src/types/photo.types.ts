@@ -1,0 +1,128 @@
+import type { StoragePath } from './file.types';
+import type { StampStyle } from './template.types';
+
+export interface CaptureTime {
+  /** ISO 8601 in UTC, with milliseconds. */
+  capturedAt: string;
+  /** UTC offset at the capture location, positive east of Greenwich. */
+  tzOffsetMin: number;
+}
+
+export interface Coordinates {
+  lat: number;
+  lon: number;
+}
+
+/** `lat` and `lon` are non-null exactly when the status is `ok`. */
+export type LocationStatus = 'ok' | 'no-gps' | 'off';
+
+/** Sensor values frozen at the shutter. They are never edited. Unknown is null, never 0. */
+export interface Readings extends CaptureTime {
+  locationStatus: LocationStatus;
+  lat: number | null;
+  lon: number | null;
+  accuracyM: number | null;
+  /** Above sea level. */
+  altitudeM: number | null;
+  /** The fix came from a mock provider, such as a survey receiver. */
+  isExternalSource: boolean;
+  /** Bearing of the lens in [0, 360). */
+  headingDeg: number | null;
+  /** True when no declination was available to correct `headingDeg` to true north. */
+  isHeadingMagnetic: boolean;
+  tiltDeg: number | null;
+}
+
+export interface NearestPlace {
+  name: string;
+  distanceM: number;
+  /** Bearing from the place to the photo: 45 reads "NE of <name>". */
+  bearingDeg: number;
+}
+
+/** The text of a photo that does not come from sensors. */
+export interface PhotoAnnotations {
+  note: string;
+  customText: string[];
+  address: string | null;
+  isAddressEntered: boolean;
+  weatherText: string | null;
+  tempC: number | null;
+  isWeatherEntered: boolean;
+  nearestPlace: NearestPlace | null;
+}
+
+export type PhotoStatus = 'pending' | 'complete' | 'failed';
+export type LookupStatus = 'ok' | 'pending' | 'unavailable';
+
+/** The output of a stamp render. The paths are null until the first render succeeds. */
+export interface StampedFiles {
+  stampedUri: StoragePath | null;
+  /** The stamped picture at 1600 px on its long side. */
+  previewUri: StoragePath | null;
+  thumbnailUri: StoragePath | null;
+  stampedByteCount: number;
+  previewByteCount: number;
+  /** Upright pixel dimensions; 0 until the first render succeeds. */
+  width: number;
+  height: number;
+  /** The serialized lines that were rendered, used to detect an outdated stamp. */
+  stampedText: string | null;
+}
+
+/** Persistent state of the stamp and lookup queues. */
+export interface PhotoQueueState {
+  status: PhotoStatus;
+  /** User-facing cause of the last failed save or render. */
+  failureMessage: string | null;
+  /** The camera's temporary file, recorded only when moving it into storage failed. */
+  cameraFileUri: string | null;
+  isRestampQueued: boolean;
+  /** Renders that started but never ended, which indicates a crash in the renderer. */
+  unfinishedRenderCount: number;
+  addressStatus: LookupStatus;
+  weatherStatus: LookupStatus;
+  /** Whether weather was switched on at capture. */
+  isWeatherRequested: boolean;
+  lookupAttemptCount: number;
+}
+
+export interface Photo extends Readings, PhotoAnnotations, StampedFiles, PhotoQueueState {
+  id: string;
+  projectId: string;
+  photoNumber: number;
+  originalUri: StoragePath;
+  originalByteCount: number;
+  /** Lowercase hexadecimal. Null until the stamp queue first reads the original. */
+  originalSha256: string | null;
+  templateId: string;
+  templateSnapshot: StampStyle;
+  /** The earlier photo that this one repeats from the same position. */
+  retakeOfPhotoId: string | null;
+}
+
+/** The columns that a grid cell or list row needs. */
+export interface PhotoSummary extends CaptureTime {
+  id: string;
+  projectId: string;
+  projectName: string;
+  photoNumber: number;
+  status: PhotoStatus;
+  thumbnailUri: StoragePath | null;
+  note: string;
+  /** `yyyy-MM-dd` in the photo's own time zone. */
+  localDay: string;
+}
+
+/** Inclusive range of `yyyy-MM-dd` days, compared with each photo's own local day. */
+export interface DayRange {
+  startDay: string;
+  endDay: string;
+}
+
+export interface PhotoFilter {
+  /** When omitted, all projects are listed, ordered by local day first. */
+  projectId?: string;
+  dayRange?: DayRange;
+  searchText?: string;
+}

@@ -1,0 +1,18 @@
+export interface Weather {
+  text: string;
+  tempC: number;
+}
+
+/** Each lookup rejects when no answer is available. The caller applies the timeout. */
+export interface LookupProvider {
+  lookupAddress(lat: number, lon: number): Promise<string>;
+  lookupWeather(lat: number, lon: number, at: Date): Promise<Weather>;
+}
+
+/** The ad-free unlock. Each method rejects when the store fails or is unreachable. */
+export interface UnlockStore {
+  purchaseUnlock(): Promise<'purchased' | 'cancelled'>;
+  /** Re-checks the user's purchases, which may prompt for sign-in, and resolves to ownership. */
+  restore(): Promise<boolean>;
+  isOwned(): Promise<boolean>;
+}
