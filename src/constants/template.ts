@@ -1,4 +1,4 @@
-import type { StampStyle } from '@/types/template.types';
+import type { StampFieldKey, StampStyle } from '@/types/template.types';
 
 export const STAMP_LAYOUTS = [
   'bottom-bar',
@@ -23,6 +23,22 @@ export const STAMP_FIELD_KEYS = [
   'photoNumber',
   'siteRef',
 ] as const;
+
+export const STAMP_FIELD_LABELS: Record<StampFieldKey, string> = {
+  coords: 'Coordinates',
+  accuracy: 'Accuracy',
+  datetime: 'Date and time',
+  heading: 'Heading',
+  altitude: 'Altitude',
+  address: 'Address',
+  weather: 'Weather',
+  project: 'Project',
+  custom: 'Custom text',
+  note: 'Note',
+  nearestPlace: 'Nearest place',
+  photoNumber: 'Photo number',
+  siteRef: 'Site reference',
+};
 
 export const STAMP_FONT_FAMILIES = [
   'Roboto Slab',

@@ -26,6 +26,18 @@ export const palette = {
   scrim: 'rgba(0, 0, 0, 0.5)',
 } as const;
 
+/** The drawn scene behind a template preview. */
+export const sceneColors = {
+  sky: '#CDE6F2',
+  cloud: '#F7FBFD',
+  farHill: '#9DBB98',
+  nearHill: '#6C9468',
+  water: '#5B8FA3',
+  concrete: '#E2DFD6',
+  concreteShade: '#B5B1A6',
+  steel: '#9A4A2B',
+} as const;
+
 export const fonts = {
   regular: 'Roboto Slab Regular',
   bold: 'Roboto Slab Bold',

@@ -42,3 +42,8 @@ export interface ExportJob {
   warnings: ExportRemark[];
   createdAt: string;
 }
+
+export interface ExportJobSummary extends Pick<ExportJob, 'id' | 'format' | 'state' | 'createdAt'> {
+  projectName: string;
+  photoCount: number;
+}

@@ -19,7 +19,8 @@ export type StackParamList = {
   PhotoDetail: { photoId: string; filter?: PhotoFilter };
   /** Without `projectId` the camera opens with the last used project. */
   Camera: { projectId?: string; retakeOfPhotoId?: string };
-  TemplateEditor: { templateId: string };
+  /** Without `templateId` the editor opens an unsaved copy of the default template. */
+  TemplateEditor: { templateId?: string };
   Export: { projectId: string; selectedPhotoIds?: string[]; dayRange?: DayRange };
   About: undefined;
 };

@@ -101,15 +101,31 @@ export interface Photo extends Readings, PhotoAnnotations, StampedFiles, PhotoQu
   retakeOfPhotoId: string | null;
 }
 
+/** What the user has chosen in Camera for the next photo. */
+export type CaptureTarget = Pick<Photo, 'projectId' | 'templateId' | 'note' | 'retakeOfPhotoId'>;
+
+/** The editable text of a photo, as the user types it. */
+export interface PhotoTextFields {
+  note: string;
+  /** One custom line per line of text. */
+  customText: string;
+  address: string;
+  weather: string;
+}
+
+export type PhotoTextErrors = Partial<Record<keyof PhotoTextFields, string>>;
+
+export type OriginalIntegrity = 'intact' | 'altered' | 'missing' | 'unknown';
+
 /** The columns that a grid cell or list row needs. */
 export interface PhotoSummary extends CaptureTime {
   id: string;
-  projectId: string;
   projectName: string;
   photoNumber: number;
   status: PhotoStatus;
   thumbnailUri: StoragePath | null;
   note: string;
+  address: string | null;
   /** `yyyy-MM-dd` in the photo's own time zone. */
   localDay: string;
 }

@@ -16,7 +16,7 @@ export interface Project extends ProjectFields {
   nextPhotoNumber: number;
 }
 
-export interface ProjectSummary extends Project {
+export interface ProjectSummary extends Pick<Project, 'id' | 'name' | 'siteRef'> {
   photoCount: number;
   /** Local day of the newest photo, as `yyyy-MM-dd`. */
   lastCaptureDay: string | null;

@@ -1,3 +1,5 @@
+export type LookupKind = 'address' | 'weather';
+
 export interface Weather {
   text: string;
   tempC: number;

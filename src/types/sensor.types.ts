@@ -47,3 +47,17 @@ export interface MotionAdapter {
   /** In microtesla. */
   watchMagneticField(onSample: (field: Vector3) => void): Unsubscribe;
 }
+
+export type GpsStatus = 'searching' | 'fix' | 'no-fix' | 'off';
+
+/** The clockwise angle by which content on the portrait-locked screen must turn to be upright. */
+export type DeviceRotation = 0 | 90 | 180 | 270;
+
+export interface Level {
+  /** Pitch and roll combined. */
+  tiltDeg: number;
+  isLevel: boolean;
+  /** Displacement of the bubble toward the screen's right edge and top edge. */
+  bubbleRightDeg: number;
+  bubbleTopDeg: number;
+}

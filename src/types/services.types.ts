@@ -45,6 +45,8 @@ export interface CoreServices extends PlatformServices {
   events: AppEvents;
 }
 
+export type StorageServices = Pick<CoreServices, 'database' | 'files' | 'events'>;
+
 /** Renders stamps one photo at a time. */
 export interface StampQueue {
   /** Queues a render, which starts only after `prerequisite` has settled. */

@@ -1,5 +1,6 @@
+import type { Rect } from './geometry.types';
 import type { PhotoAnnotations, Readings } from './photo.types';
-import type { StampFieldKey } from './template.types';
+import type { StampFieldKey, StampFontFamily } from './template.types';
 
 /** Every value that a stamp can show. */
 export interface StampContent extends Readings, PhotoAnnotations {
@@ -20,4 +21,19 @@ export interface RenderedPhoto {
   thumbnailBytes: Uint8Array;
   width: number;
   height: number;
+}
+
+export interface StampText {
+  content: string;
+  fontFamily: StampFontFamily;
+  fontWeight: 'Regular' | 'Bold';
+  fontSize: number;
+  lineHeight: number;
+  maxWidth: number;
+  /** Whether the text ends with an ellipsis after three lines. */
+  isTruncated: boolean;
+}
+
+export interface TextBox extends Rect {
+  text: StampText;
 }

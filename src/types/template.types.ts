@@ -5,6 +5,7 @@ import type {
   STAMP_FIELD_KEYS,
   STAMP_FONT_FAMILIES,
   STAMP_LAYOUTS,
+  TEMPLATE_NUMBER_RANGES,
   UNIT_SYSTEMS,
 } from '@/constants/template';
 
@@ -17,6 +18,7 @@ export type CoordinateFormat = (typeof COORDINATE_FORMATS)[number];
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 export type LogoPosition = (typeof LOGO_POSITIONS)[number];
 export type DateFormat = (typeof DATE_FORMATS)[number];
+export type TemplateNumberKey = keyof typeof TEMPLATE_NUMBER_RANGES;
 
 export interface StampField {
   key: StampFieldKey;
@@ -52,4 +54,11 @@ export interface StampTemplate extends StampStyle {
   name: string;
   /** Derived from `Settings.defaultTemplateId`; it is not stored. */
   isDefault: boolean;
+}
+
+/** A template as it is stored and edited. */
+export interface TemplateRecord {
+  id: string;
+  name: string;
+  style: StampStyle;
 }

@@ -25,3 +25,8 @@ export function clampNumber(value: number, min: number, max: number): number {
   'worklet';
   return Math.min(Math.max(value, min), max);
 }
+
+/** Never returns -0, which `toFixed` would print with a sign. */
+export function roundToDecimals(value: number, decimalCount: number): number {
+  return Number(value.toFixed(decimalCount)) + 0;
+}

@@ -55,3 +55,15 @@ export function splitSearchTerms(searchText: string): string[] {
 export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
+
+/** Returns `name`, or the first of "name (2)", "name (3)" and so on that is not in `usedNames`. */
+export function createUniqueName(name: string, usedNames: string[], maxLength: number): string {
+  const foldedNames = new Set(usedNames.map(foldCase));
+  let uniqueName = name;
+  for (let copyNumber = 2; foldedNames.has(foldCase(uniqueName)); copyNumber += 1) {
+    const suffix = ` (${copyNumber})`;
+    const characters = Array.from(name).slice(0, maxLength - suffix.length);
+    uniqueName = characters.join('').trimEnd() + suffix;
+  }
+  return uniqueName;
+}

@@ -1,0 +1,19 @@
+import { sumValues } from './arrays';
+
+export function concatenateBytes(chunks: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(sumValues(chunks, (chunk) => chunk.length));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+export function createDataView(bytes: Uint8Array): DataView {
+  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+}
+
+export function hasAsciiAt(bytes: Uint8Array, offset: number, text: string): boolean {
+  return String.fromCharCode(...bytes.subarray(offset, offset + text.length)) === text;
+}
