@@ -47,3 +47,14 @@ export interface ExportJobSummary extends Pick<ExportJob, 'id' | 'format' | 'sta
   projectName: string;
   photoCount: number;
 }
+
+export type ExportRequest = Pick<ExportJob, 'projectId' | 'format' | 'photoIds' | 'options'>;
+
+export interface RestoreResult {
+  /** The projects that received photos, under their names on this phone. */
+  projectNames: string[];
+  restoredPhotoCount: number;
+  existingPhotoCount: number;
+  /** The archive has parts that were not picked. */
+  hasOtherParts: boolean;
+}

@@ -28,6 +28,8 @@ export interface FileStorage {
   /** Resolves to null when the system does not report free space. */
   getFreeByteCount(): Promise<number | null>;
   readBytes(path: StoragePath): Promise<Uint8Array>;
+  /** Only for the printer, which needs data URLs. */
+  readBase64(path: StoragePath): Promise<string>;
   writeBytes(path: StoragePath, bytes: Uint8Array): Promise<void>;
   openReader(path: StoragePath): Promise<RandomAccessReader>;
   openWriter(path: StoragePath): Promise<SequentialWriter>;

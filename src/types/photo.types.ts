@@ -97,7 +97,7 @@ export interface Photo extends Readings, PhotoAnnotations, StampedFiles, PhotoQu
   originalSha256: string | null;
   templateId: string;
   templateSnapshot: StampStyle;
-  /** The earlier photo that this one repeats from the same position. */
+  /** The earlier photo that this one repeats. It may have been deleted, or not be restored yet. */
   retakeOfPhotoId: string | null;
 }
 
@@ -114,6 +114,11 @@ export interface PhotoTextFields {
 }
 
 export type PhotoTextErrors = Partial<Record<keyof PhotoTextFields, string>>;
+
+export interface PhotoDetailRow {
+  label: string;
+  text: string;
+}
 
 export type OriginalIntegrity = 'intact' | 'altered' | 'missing' | 'unknown';
 

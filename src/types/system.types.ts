@@ -24,6 +24,8 @@ export interface NetworkMonitor {
 export interface AppLifecycle {
   isForeground(): boolean;
   watchForeground(onChange: (isForeground: boolean) => void): Unsubscribe;
+  /** Prevents the screen lock, which would suspend a long task, until the result is called. */
+  keepScreenOn(): Unsubscribe;
   openSystemSettings(): Promise<void>;
 }
 

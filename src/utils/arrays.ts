@@ -10,10 +10,10 @@ export function splitByWeight<Item>(
 ): Item[][] {
   const groups: Item[][] = [];
   let currentGroup: Item[] = [];
-  let currentWeight = Infinity;
+  let currentWeight = 0;
   for (const item of items) {
     const itemWeight = getWeight(item);
-    if (currentWeight + itemWeight > maxWeight) {
+    if (groups.length === 0 || currentWeight + itemWeight > maxWeight) {
       currentGroup = [];
       currentWeight = 0;
       groups.push(currentGroup);

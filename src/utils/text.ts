@@ -56,14 +56,17 @@ export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 
+export function truncateText(text: string, maxLength: number): string {
+  return Array.from(text).slice(0, maxLength).join('');
+}
+
 /** Returns `name`, or the first of "name (2)", "name (3)" and so on that is not in `usedNames`. */
 export function createUniqueName(name: string, usedNames: string[], maxLength: number): string {
   const foldedNames = new Set(usedNames.map(foldCase));
   let uniqueName = name;
   for (let copyNumber = 2; foldedNames.has(foldCase(uniqueName)); copyNumber += 1) {
     const suffix = ` (${copyNumber})`;
-    const characters = Array.from(name).slice(0, maxLength - suffix.length);
-    uniqueName = characters.join('').trimEnd() + suffix;
+    uniqueName = truncateText(name, maxLength - suffix.length).trimEnd() + suffix;
   }
   return uniqueName;
 }

@@ -8,6 +8,23 @@ import type { CaptureTarget, Photo, PhotoAnnotations, Readings } from '@/types/p
 import type { StampStyle } from '@/types/template.types';
 import { createId } from '@/utils/ids';
 
+export const UNSTAMPED_PHOTO_FIELDS = {
+  stampedUri: null,
+  previewUri: null,
+  thumbnailUri: null,
+  stampedByteCount: 0,
+  previewByteCount: 0,
+  width: 0,
+  height: 0,
+  stampedText: null,
+  status: 'pending',
+  failureMessage: null,
+  cameraFileUri: null,
+  isRestampQueued: false,
+  unfinishedRenderCount: 0,
+  lookupAttemptCount: 0,
+} satisfies Partial<Photo>;
+
 /** The annotations that a photo has at the shutter, before any lookup. */
 export function createInitialAnnotations(note: string, style: StampStyle): PhotoAnnotations {
   return {
@@ -33,6 +50,7 @@ export async function insertPendingPhoto(
 
   const photo: Photo = {
     ...readings,
+    ...UNSTAMPED_PHOTO_FIELDS,
     ...createInitialAnnotations(note, style),
     id: createId(),
     projectId,
@@ -43,23 +61,9 @@ export async function insertPendingPhoto(
     originalUri: createOriginalPath(),
     originalByteCount: 0,
     originalSha256: null,
-    stampedUri: null,
-    previewUri: null,
-    thumbnailUri: null,
-    stampedByteCount: 0,
-    previewByteCount: 0,
-    width: 0,
-    height: 0,
-    stampedText: null,
-    status: 'pending',
-    failureMessage: null,
-    cameraFileUri: null,
-    isRestampQueued: false,
-    unfinishedRenderCount: 0,
     addressStatus: hasPosition ? 'pending' : 'unavailable',
     weatherStatus: hasPosition && weatherEnabled ? 'pending' : 'unavailable',
     isWeatherRequested: weatherEnabled,
-    lookupAttemptCount: 0,
   };
   await photoTable.insertRecord(transaction, photo);
   return photo;

@@ -1,11 +1,12 @@
 import pTimeout from 'p-timeout';
 
+import { MAX_ADDRESS_LENGTH, MAX_WEATHER_LENGTH } from '@/constants/limits';
 import { updatePhoto } from '@/services/photo/photoUpdate';
 import type { Coordinates, Photo } from '@/types/photo.types';
 import type { LookupKind, LookupProvider } from '@/types/provider.types';
 import type { CoreServices, StampQueue } from '@/types/services.types';
 import { hasCoordinates } from '@/utils/geo';
-import { normalizeLine } from '@/utils/text';
+import { normalizeLine, truncateText } from '@/utils/text';
 
 const LOOKUP_TIMEOUT_MS = 4000;
 const LOOKUP_KINDS: LookupKind[] = ['address', 'weather'];
@@ -24,10 +25,11 @@ async function requestFields(
 ): Promise<Partial<Photo> | null> {
   if (kind === 'address') {
     const address = normalizeLine(await provider.lookupAddress(lat, lon));
-    return address ? { address } : null;
+    return address ? { address: truncateText(address, MAX_ADDRESS_LENGTH) } : null;
   }
   const { text, tempC } = await provider.lookupWeather(lat, lon, new Date(capturedAt));
-  return Number.isFinite(tempC) ? { weatherText: normalizeLine(text), tempC } : null;
+  const weatherText = truncateText(normalizeLine(text), MAX_WEATHER_LENGTH);
+  return Number.isFinite(tempC) ? { weatherText, tempC } : null;
 }
 
 async function runLookup(services: CoreServices, photo: Photo & Coordinates, kind: LookupKind) {

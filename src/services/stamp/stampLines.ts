@@ -53,14 +53,22 @@ export function isFieldVisible(style: StampStyle, key: StampFieldKey): boolean {
   return style.fields.some((field) => field.key === key && field.visible);
 }
 
+/** Returns no value for an unknown or empty field, and one per line for the custom text. */
+export function formatFieldValues(
+  key: StampFieldKey,
+  content: StampContent,
+  style: StampStyle,
+): string[] {
+  return [FIELD_FORMATTERS[key](content, style) ?? ''].flat().filter((value) => value !== '');
+}
+
 function buildFieldLines(
   key: StampFieldKey,
   content: StampContent,
   style: StampStyle,
 ): StampLine[] {
   const prefix = style.layout === 'full-width-band' ? '' : (UNLABELED_PREFIXES[key] ?? '');
-  const values = [FIELD_FORMATTERS[key](content, style)].flat().filter(Boolean);
-  return values.map((value) => ({
+  return formatFieldValues(key, content, style).map((value) => ({
     key,
     label: key === 'custom' ? '' : STAMP_FIELD_LABELS[key],
     text: `${prefix}${value}`,

@@ -1,11 +1,14 @@
 import { buildStampLines } from '@/services/stamp/stampLines';
 import type { Photo } from '@/types/photo.types';
 import type { Project } from '@/types/project.types';
-import type { StampLine } from '@/types/stamp.types';
+import type { StampContent, StampLine } from '@/types/stamp.types';
+
+export function getStampContent(photo: Photo, project: Project): StampContent {
+  return { ...photo, projectName: project.name, siteRef: project.siteRef };
+}
 
 export function buildPhotoStampLines(photo: Photo, project: Project): StampLine[] {
-  const content = { ...photo, projectName: project.name, siteRef: project.siteRef };
-  return buildStampLines(content, photo.templateSnapshot);
+  return buildStampLines(getStampContent(photo, project), photo.templateSnapshot);
 }
 
 export function serializeStampLines(lines: StampLine[]): string {

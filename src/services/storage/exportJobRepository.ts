@@ -42,12 +42,18 @@ export async function unlinkExportFiles(
   transaction: SqlExecutor,
   photoIds: readonly string[],
 ): Promise<StoragePath[]> {
+  // A PDF also shows the earlier photo of each retake that it includes.
+  const retakeIds = await selectColumn<string>(
+    transaction,
+    `SELECT id FROM photos WHERE retakeOfPhotoId ${IN_JSON_LIST}`,
+    [JSON.stringify(photoIds)],
+  );
   const jobIds = await selectColumn<string>(
     transaction,
     `UPDATE export_jobs SET fileUri = NULL, parts = '[]'
      WHERE EXISTS (SELECT 1 FROM json_each(photoIds) WHERE value ${IN_JSON_LIST})
      RETURNING id`,
-    [JSON.stringify(photoIds)],
+    [JSON.stringify([...photoIds, ...retakeIds])],
   );
   return jobIds.map(getExportDirectory);
 }

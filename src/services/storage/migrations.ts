@@ -42,7 +42,8 @@ export const MIGRATIONS: readonly string[] = [
     tempC REAL,
     isWeatherEntered INTEGER NOT NULL,
     nearestPlace TEXT NOT NULL,
-    retakeOfPhotoId TEXT REFERENCES photos (id) ON DELETE SET NULL DEFERRABLE INITIALLY DEFERRED,
+    -- Not a foreign key: the parts of an archive are restored in any order.
+    retakeOfPhotoId TEXT,
     originalUri TEXT NOT NULL,
     originalByteCount INTEGER NOT NULL,
     originalSha256 TEXT,

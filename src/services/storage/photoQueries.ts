@@ -74,3 +74,22 @@ export async function findAdjacentPhotoId(
   );
   return adjacentId ?? null;
 }
+
+export function listPhotoNumbers(executor: SqlExecutor, projectId: string): Promise<number[]> {
+  return selectColumn(executor, 'SELECT photoNumber FROM photos WHERE projectId = ?', [projectId]);
+}
+
+/** Lists the distinct notes of the project's latest 500 photos, most recent first. */
+export function listRecentNotes(
+  executor: SqlExecutor,
+  projectId: string,
+  limit: number,
+): Promise<string[]> {
+  return selectColumn(
+    executor,
+    `SELECT note
+     FROM (SELECT note, capturedAt FROM photos WHERE projectId = ? ORDER BY capturedAt DESC LIMIT 500)
+     WHERE note <> '' GROUP BY note ORDER BY max(capturedAt) DESC LIMIT ?`,
+    [projectId, limit],
+  );
+}

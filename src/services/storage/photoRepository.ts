@@ -106,6 +106,15 @@ export function sumPhotoByteCounts(executor: SqlExecutor): Promise<number> {
 
 type StampedPaths = Pick<Photo, 'stampedUri' | 'previewUri' | 'thumbnailUri'>;
 
+/** For a photo that is known to be stamped. */
+export function getStampedPath(photo: Photo, pathField: keyof StampedPaths): StoragePath {
+  const path = photo[pathField];
+  if (path === null) {
+    throw new Error(`Photo ${photo.id} has no ${pathField}; its status is "${photo.status}"`);
+  }
+  return path;
+}
+
 export function listStampedPaths(photo: StampedPaths): StoragePath[] {
   return [photo.stampedUri, photo.previewUri, photo.thumbnailUri].filter((path) => path !== null);
 }

@@ -1,12 +1,12 @@
 import type { SqlExecutor } from '@/types/database.types';
 import type { StoragePath } from '@/types/file.types';
-import type { StampStyle, StampTemplate } from '@/types/template.types';
+import type { StampTemplate, TemplateRecord } from '@/types/template.types';
 
 import { readSettings } from './settingsRepository';
 import { selectColumn } from './sql';
 import { defineTable } from './table';
 
-export const templateTable = defineTable<{ id: string; name: string; style: StampStyle }>({
+export const templateTable = defineTable<TemplateRecord>({
   name: 'templates',
   columns: { id: 'plain', name: 'plain', style: 'json' },
   deriveColumns: ({ style }) => ({ logoUri: style.logoUri }),

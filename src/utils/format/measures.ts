@@ -2,11 +2,11 @@ import type { UnitSystem } from '@/types/template.types';
 import { normalizeBearing } from '@/utils/angles';
 import { roundToDecimals } from '@/utils/quantities';
 
-export const METERS_PER_FOOT = 0.3048;
+const METERS_PER_FOOT = 0.3048;
 
 const CARDINAL_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 
-const LENGTH_UNITS = {
+export const LENGTH_UNITS = {
   metric: { short: { symbol: 'm', meters: 1 }, long: { symbol: 'km', meters: 1000 } },
   imperial: {
     short: { symbol: 'ft', meters: METERS_PER_FOOT },

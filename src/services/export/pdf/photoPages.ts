@@ -1,0 +1,75 @@
+import type { PartContext } from '@/services/export/formatDefinition';
+import { listPhotoDetails } from '@/services/photo/photoDetails';
+import { getStampedPath } from '@/services/storage/photoRepository';
+import type { ExportOptions } from '@/types/export.types';
+import type { Photo } from '@/types/photo.types';
+import { splitIntoChunks } from '@/utils/arrays';
+import { EXTERNAL_SOURCE_MARK, formatCaptureTime } from '@/utils/format/readings';
+import { type Markup, markup } from '@/utils/markup';
+
+import { createNotePages } from './notePages';
+import {
+  type InlineImages,
+  renderDetailTable,
+  renderImageFrame,
+  type ReportPage,
+} from './reportPage';
+import { BODY_WIDTH_EM } from './reportStyles';
+import { estimateLines } from './textFitting';
+
+/** The space for a note beside its photo. A longer note moves to a page of its own. */
+const INLINE_NOTE_LIMITS = {
+  1: { lineWidthEm: BODY_WIDTH_EM, lineCount: 14 },
+  2: { lineWidthEm: BODY_WIDTH_EM, lineCount: 4 },
+  4: { lineWidthEm: BODY_WIDTH_EM / 2, lineCount: 4 },
+};
+
+function hasLongNote({ note }: Photo, { photosPerPage }: ExportOptions): boolean {
+  const { lineWidthEm, lineCount } = INLINE_NOTE_LIMITS[photosPerPage];
+  return estimateLines(note, lineWidthEm).length > lineCount;
+}
+
+export function renderPhotoCaption(photo: Photo, prefix = ''): Markup {
+  const sourceMark = photo.isExternalSource && ` ${EXTERNAL_SOURCE_MARK}`;
+  return markup`<h2>${prefix}Photo ${photo.photoNumber} <small>${formatCaptureTime(photo)}${sourceMark}</small></h2>`;
+}
+
+export function renderPhotoFrame(images: InlineImages, photo: Photo): Markup {
+  return markup`<div class="picture" style="aspect-ratio: ${photo.width} / ${photo.height}">
+    ${renderImageFrame(images, getStampedPath(photo, 'previewUri'))}
+  </div>`;
+}
+
+function renderPhotoCell(images: InlineImages, photo: Photo, { project, options }: PartContext) {
+  const rows = [
+    ...listPhotoDetails(photo, project),
+    { label: 'Original SHA-256', text: photo.originalSha256 ?? '' },
+  ];
+  const note = hasLongNote(photo, options)
+    ? markup`<p class="hint">The note on this photo follows this page.</p>`
+    : photo.note && markup`<p class="text" dir="auto">${photo.note}</p>`;
+
+  return markup`<section>
+    ${renderPhotoCaption(photo)}
+    <div class="evidence">
+      ${renderPhotoFrame(images, photo)}
+      ${options.includesMetadataTables && renderDetailTable(rows)}
+    </div>
+    ${note}
+  </section>`;
+}
+
+export function createPhotoPages(context: PartContext): ReportPage[] {
+  const { photos, options } = context;
+  const tableClassName = options.includesMetadataTables ? 'with-tables' : '';
+  return splitIntoChunks(photos, options.photosPerPage).flatMap((pagePhotos): ReportPage[] => [
+    {
+      className: `photos per-page-${options.photosPerPage} ${tableClassName}`,
+      imagePaths: pagePhotos.map((photo) => getStampedPath(photo, 'previewUri')),
+      photoCount: pagePhotos.length,
+      renderBody: (images) =>
+        markup`${pagePhotos.map((photo) => renderPhotoCell(images, photo, context))}`,
+    },
+    ...createNotePages(pagePhotos.filter((photo) => hasLongNote(photo, options))),
+  ]);
+}
