@@ -5,6 +5,7 @@ import type { FontAssetName } from '@/types/system.types';
 export const palette = {
   navy: '#023047',
   deepNavy: '#01202F',
+  translucentNavy: 'rgba(2, 48, 71, 0.45)',
   offWhite: '#FAFAF8',
   white: '#FFFFFF',
   black: '#000000',
@@ -64,8 +65,12 @@ export const sizes = {
   icon: 24,
   touchTarget: 48,
   inputHeight: 50,
+  listThumbnail: 64,
   maxDialogWidth: 500,
   maxContentWidth: 720,
 } as const;
 
 export const opacities = { pressed: 0.6, disabled: 0.45 } as const;
+
+/** The largest system font scale for text in a bar or chip whose size is limited. */
+export const COMPACT_FONT_SCALE = 1.3;

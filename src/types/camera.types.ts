@@ -1,6 +1,7 @@
 import type { ComponentType, Ref } from 'react';
 
 export type FlashMode = 'off' | 'auto' | 'on';
+export type GridMode = 'off' | 'thirds' | 'crosshair';
 export type CameraPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface CameraHandle {
@@ -16,7 +17,7 @@ export interface CameraPreviewProps {
   zoom: number;
   /** May be called more than once. */
   onReady: () => void;
-  onError: (message: string) => void;
+  onError: () => void;
 }
 
 export interface CameraAdapter {

@@ -1,11 +1,6 @@
 export type SqlValue = string | number | null;
 export type SqlRow = Record<string, SqlValue>;
 
-export interface PageRange {
-  offset: number;
-  limit: number;
-}
-
 /** The subset of expo-sqlite's `SQLiteDatabase` that the app uses. */
 export interface SqlConnection {
   execAsync(sql: string): Promise<void>;

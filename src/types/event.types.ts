@@ -10,8 +10,5 @@ export interface Notice {
   imagePath?: StoragePath;
 }
 
-export type DataChangeEvent =
-  'projectsChanged' | 'photosChanged' | 'templatesChanged' | 'exportsChanged' | 'settingsChanged';
-
-/** Services emit a data change after its commit, and a notice for background results. */
-export type AppEvents = Emitter<Record<DataChangeEvent, undefined> & { notice: Notice }>;
+/** Services emit `libraryChanged` after each commit, and `notice` for a background failure. */
+export type AppEvents = Emitter<{ libraryChanged: undefined; notice: Notice }>;

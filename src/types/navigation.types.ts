@@ -17,6 +17,7 @@ export type StackParamList = {
   ProjectDetail: { projectId: string };
   /** `filter` defines the list that previous and next move through; the default is the project. */
   PhotoDetail: { photoId: string; filter?: PhotoFilter };
+  PhotoViewer: { photoId: string };
   /** Without `projectId` the camera opens with the last used project. */
   Camera: { projectId?: string; retakeOfPhotoId?: string };
   /** Without `templateId` the editor opens an unsaved copy of the default template. */

@@ -130,7 +130,6 @@ export interface PhotoSummary extends CaptureTime {
   status: PhotoStatus;
   thumbnailUri: StoragePath | null;
   note: string;
-  address: string | null;
   /** `yyyy-MM-dd` in the photo's own time zone. */
   localDay: string;
 }

@@ -64,7 +64,6 @@ async function restoreOpenArchives(
     createdPaths: plannedPhotos.flatMap(({ extractions }) =>
       extractions.map(({ destinationPath }) => destinationPath),
     ),
-    changeEvents: ['projectsChanged', 'photosChanged'],
     writeFiles: () => extractFiles(services.files, plannedPhotos, control),
     async commitRows(transaction) {
       for (const archive of archives) {

@@ -50,12 +50,12 @@ export async function saveCapture(
   const photo = insertion.value;
   if (picture.status === 'rejected') {
     await photoTable.deleteRecord(database, photo.id);
-    events.emit('photosChanged');
+    events.emit('libraryChanged');
     throw picture.reason;
   }
 
   await importOriginal(services, photo, picture.value);
-  events.emit('photosChanged');
+  events.emit('libraryChanged');
 
   const lookups = runPendingLookups(services, photo).then(({ failedKinds }) => {
     if (failedKinds.length > 0) {

@@ -27,6 +27,10 @@ async function requestPicture(camera: CameraHandle): Promise<string> {
   return pictureUri;
 }
 
+export function waitUntilCameraIdle(): Promise<void> {
+  return cameraMutex.waitForUnlock();
+}
+
 /** Takes a photo and resolves once its original is in storage. Overlapping calls are queued. */
 export async function releaseShutter(
   services: AppServices,

@@ -17,55 +17,44 @@ import { EXPORT_FORMATS } from './exportFormats';
 import { writeExportParts } from './exportParts';
 import { type ExportPlan, planExport } from './exportPlan';
 
+const BUILDING_JOB_FIELDS = {
+  state: 'building',
+  fileUri: null,
+  parts: [],
+  skippedPhotos: [],
+  warnings: [],
+} satisfies Partial<ExportJob>;
+
 export function getReportTitleError(title: string): string | undefined {
   return getLengthError(normalizeLine(title), MAX_REPORT_TITLE_LENGTH);
 }
 
-function buildJob(
-  { projectId, format, photoIds, options }: ExportRequest,
-  plan: ExportPlan,
-): ExportJob {
-  return {
-    id: createId(),
-    projectId,
-    format,
-    photoIds,
-    options: { ...options, title: normalizeLine(options.title) || DEFAULT_EXPORT_OPTIONS.title },
-    state: 'building',
-    fileUri: null,
-    parts: [],
-    skippedPhotos: plan.skippedPhotos,
-    warnings: [],
-    createdAt: new Date().toISOString(),
-  };
+async function preparePlan(services: AppServices, request: ExportRequest, { signal }: TaskControl) {
+  await rejectOnAbort(services.stampQueue.waitForPhotos(request.photoIds), signal);
+  const plan = await planExport(services, request);
+  await assertFreeSpace(services.files, plan.estimatedByteCount);
+  return plan;
 }
 
-/** Builds and stores an export. After a failure or cancellation no file of it remains. */
-export async function createExport(
+/** Writes the files of a stored job. After a failure or cancellation none of them remains. */
+async function buildJobFiles(
   services: AppServices,
-  request: ExportRequest,
+  job: ExportJob,
+  plan: ExportPlan,
   control: TaskControl,
 ): Promise<ExportJob> {
-  const { database, files, events, stampQueue } = services;
-  const titleError = request.format === 'pdf' && getReportTitleError(request.options.title);
-  if (titleError) {
-    throw new UserFacingError(`Check the report title. ${titleError}`);
-  }
-
-  await rejectOnAbort(stampQueue.waitForPhotos(request.photoIds), control.signal);
-  const plan = await planExport(services, request);
-  await assertFreeSpace(files, plan.estimatedByteCount);
-
-  const job = buildJob(request, plan);
-  await exportJobTable.insertRecord(database, job);
+  const { database, files, events } = services;
+  const directory = getExportDirectory(job.id);
   let result: Partial<ExportJob> = {};
   try {
     await runFileTransaction(services, {
-      createdPaths: [getExportDirectory(job.id)],
-      changeEvents: ['exportsChanged'],
+      createdPaths: [directory],
       async writeFiles() {
+        // A job that is rebuilt may still have some of its earlier parts.
+        await files.deletePath(directory);
         const { parts, warnings } = await writeExportParts(services, job, plan, control);
-        result = { state: 'done', fileUri: parts[0]?.path ?? null, parts, warnings };
+        const fileUri = parts[0]?.path ?? null;
+        result = { state: 'done', fileUri, parts, warnings, skippedPhotos: plan.skippedPhotos };
       },
       async commitRows(transaction) {
         await exportJobTable.updateRecord(transaction, job, result);
@@ -73,20 +62,45 @@ export async function createExport(
       },
     });
   } catch (error) {
-    if (control.signal.aborted) {
-      await exportJobTable.deleteRecord(database, job.id);
-    } else {
-      await exportJobTable.updateRecord(database, job, { state: 'failed' });
-    }
-    events.emit('exportsChanged');
+    await exportJobTable.updateRecord(database, job, { state: 'failed' });
+    events.emit('libraryChanged');
     throw error;
   }
   return { ...job, ...result };
 }
 
+export async function createExport(
+  services: AppServices,
+  request: ExportRequest,
+  control: TaskControl,
+): Promise<ExportJob> {
+  const { format, options } = request;
+  const titleError = format === 'pdf' && getReportTitleError(options.title);
+  if (titleError) {
+    throw new UserFacingError(`Check the report title. ${titleError}`);
+  }
+
+  const plan = await preparePlan(services, request, control);
+  const job: ExportJob = {
+    ...request,
+    ...BUILDING_JOB_FIELDS,
+    id: createId(),
+    options: { ...options, title: normalizeLine(options.title) || DEFAULT_EXPORT_OPTIONS.title },
+    createdAt: new Date().toISOString(),
+  };
+  await exportJobTable.insertRecord(services.database, job);
+  try {
+    return await buildJobFiles(services, job, plan, control);
+  } catch (error) {
+    if (control.signal.aborted) {
+      await deleteExportJob(services, job.id);
+    }
+    throw error;
+  }
+}
+
 export function deleteExportJob(services: StorageServices, jobId: string): Promise<void> {
   return runFileTransaction(services, {
-    changeEvents: ['exportsChanged'],
     async commitRows(transaction) {
       await exportJobTable.deleteRecord(transaction, jobId);
       return [getExportDirectory(jobId)];
@@ -100,15 +114,19 @@ export async function hasExportFiles({ files }: StorageServices, job: ExportJob)
   return byteCounts.length > 0 && !byteCounts.includes(null);
 }
 
-/** Builds a past job again, from those of its photos that remain, and replaces it. */
+/** Builds a past job again, from those of its photos that remain. */
 export async function rebuildExport(
   services: AppServices,
   job: ExportJob,
   control: TaskControl,
 ): Promise<ExportJob> {
-  const rebuiltJob = await createExport(services, job, control);
-  await deleteExportJob(services, job.id);
-  return rebuiltJob;
+  const plan = await preparePlan(services, job, control);
+  const buildingJob = await exportJobTable.updateRecord(
+    services.database,
+    job,
+    BUILDING_JOB_FIELDS,
+  );
+  return buildJobFiles(services, buildingJob, plan, control);
 }
 
 export function shareExportPart(

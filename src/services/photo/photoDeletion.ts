@@ -23,7 +23,6 @@ export function deletePhotos(
   photoIds: readonly string[],
 ): Promise<void> {
   return runFileTransaction(services, {
-    changeEvents: ['photosChanged', 'exportsChanged'],
     commitRows: (transaction) => removePhotosFromLibrary(transaction, photoIds),
   });
 }

@@ -4,6 +4,7 @@ import { getStampContent } from '@/services/stamping/stampFreshness';
 import type { Photo, PhotoDetailRow } from '@/types/photo.types';
 import type { Project } from '@/types/project.types';
 import type { StampFieldKey } from '@/types/template.types';
+import { FULL_DATE_FORMAT } from '@/utils/format/readings';
 
 const REPORTED_FIELD_KEYS: StampFieldKey[] = [
   'datetime',
@@ -27,10 +28,11 @@ export function listPhotoDetails(
   fieldKeys = REPORTED_FIELD_KEYS,
 ): PhotoDetailRow[] {
   const content = getStampContent(photo, project);
+  const style = { ...photo.templateSnapshot, dateFormat: FULL_DATE_FORMAT };
   return fieldKeys
     .map((key) => ({
       label: STAMP_FIELD_LABELS[key],
-      text: formatFieldValues(key, content, photo.templateSnapshot).join('\n'),
+      text: formatFieldValues(key, content, style).join('\n'),
     }))
     .filter(({ text }) => text !== '');
 }

@@ -21,5 +21,5 @@ export async function movePhotos(
       [targetProjectId, firstNumber, JSON.stringify(movedIds)],
     );
   });
-  events.emit('photosChanged');
+  events.emit('libraryChanged');
 }

@@ -7,6 +7,7 @@ import {
 } from '@/constants/limits';
 import type { Photo, PhotoTextErrors, PhotoTextFields } from '@/types/photo.types';
 import type { StorageServices } from '@/types/services.types';
+import { UserFacingError } from '@/utils/errors';
 import { formatWeatherConditions } from '@/utils/format/annotations';
 import { countCharacters, normalizeLine, normalizeMultilineText } from '@/utils/text';
 import { getLengthError, hasFieldErrors } from '@/utils/validation';
@@ -70,15 +71,14 @@ function convertEditsToChanges(edits: TextEdits): Partial<Photo> {
   return changes;
 }
 
-/** Saves the fields present in `edits`, which must have passed `validatePhotoText`. */
+/** Saves the fields present in `edits`. The stamp is not rendered again. */
 export async function savePhotoText(
   services: StorageServices,
   photoId: string,
   edits: TextEdits,
 ): Promise<void> {
-  const fieldErrors = validatePhotoText(edits);
-  if (hasFieldErrors(fieldErrors)) {
-    throw new Error(`Invalid edits for photoId ${photoId}: ${JSON.stringify(fieldErrors)}`);
+  if (hasFieldErrors(validatePhotoText(edits))) {
+    throw new UserFacingError('Some text is too long to save. Shorten the marked field.');
   }
   await updatePhoto(services, photoId, () => convertEditsToChanges(edits));
 }

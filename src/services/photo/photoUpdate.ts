@@ -15,6 +15,6 @@ export async function updatePhoto(
     const photo = await photoTable.findRecord(transaction, photoId);
     return photo && photoTable.updateRecord(transaction, photo, getChanges(photo));
   });
-  events.emit('photosChanged');
+  events.emit('libraryChanged');
   return updatedPhoto;
 }

@@ -9,7 +9,6 @@ import type { StorageServices } from '@/types/services.types';
 /** Deletes the project with its photos, its exports and all their files. */
 export function deleteProject(services: StorageServices, projectId: string): Promise<void> {
   return runFileTransaction(services, {
-    changeEvents: ['settingsChanged', 'projectsChanged', 'photosChanged', 'exportsChanged'],
     async commitRows(transaction) {
       const defaultProjectId = await getDefaultProjectId(transaction);
       if (projectId === defaultProjectId) {

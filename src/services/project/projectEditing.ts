@@ -66,7 +66,7 @@ export async function saveProject(
   });
 
   if ('project' in result) {
-    events.emit('projectsChanged');
+    events.emit('libraryChanged');
   }
   return result;
 }
@@ -80,5 +80,5 @@ export async function setProjectCover(
     const project = await projectTable.getRecord(transaction, projectId);
     await projectTable.updateRecord(transaction, project, { coverPhotoId });
   });
-  events.emit('projectsChanged');
+  events.emit('libraryChanged');
 }

@@ -8,7 +8,7 @@ export async function updateSettings(
   changes: Partial<Settings>,
 ): Promise<void> {
   await database.runTransaction((transaction) => writeSettings(transaction, changes));
-  events.emit('settingsChanged');
+  events.emit('libraryChanged');
 }
 
 /** Asks for gallery access when the copy is switched on, and leaves it off after a refusal. */

@@ -23,7 +23,6 @@ export async function storeRender(
 
   await runFileTransaction(services, {
     createdPaths: listStampedPaths(paths),
-    changeEvents: ['photosChanged'],
 
     async writeFiles() {
       await services.files.writeBytes(paths.stampedUri, render.stampedBytes);

@@ -1,4 +1,4 @@
-import type { PageRange, SqlExecutor } from '@/types/database.types';
+import type { SqlExecutor } from '@/types/database.types';
 import type { ExportJob, ExportJobSummary } from '@/types/export.types';
 import type { StoragePath } from '@/types/file.types';
 
@@ -26,14 +26,14 @@ export const exportJobTable = defineTable<ExportJob>({
 /** Lists the newest job first. */
 export function listExportJobSummaries(
   executor: SqlExecutor,
-  { offset, limit }: PageRange,
+  limit: number,
 ): Promise<ExportJobSummary[]> {
   return executor.selectRows(
     `SELECT id, format, state, createdAt,
        json_array_length(photoIds) - json_array_length(skippedPhotos) AS photoCount,
        (SELECT name FROM projects WHERE projects.id = projectId) AS projectName
-     FROM export_jobs ORDER BY rowid DESC LIMIT ? OFFSET ?`,
-    [limit, offset],
+     FROM export_jobs ORDER BY rowid DESC LIMIT ?`,
+    [limit],
   );
 }
 

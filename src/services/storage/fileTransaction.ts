@@ -1,5 +1,4 @@
 import type { SqlExecutor } from '@/types/database.types';
-import type { DataChangeEvent } from '@/types/event.types';
 import type { StoragePath } from '@/types/file.types';
 import type { StorageServices } from '@/types/services.types';
 
@@ -11,8 +10,6 @@ interface FileTransaction {
   writeFiles?: () => Promise<void>;
   /** Updates the rows and returns the paths that no row refers to afterwards. */
   commitRows: (transaction: SqlExecutor) => Promise<StoragePath[]>;
-  /** Emitted after the commit, before the obsolete files are deleted. */
-  changeEvents: DataChangeEvent[];
 }
 
 /**
@@ -21,7 +18,7 @@ interface FileTransaction {
  */
 export async function runFileTransaction(
   services: StorageServices,
-  { createdPaths = [], writeFiles, commitRows, changeEvents }: FileTransaction,
+  { createdPaths = [], writeFiles, commitRows }: FileTransaction,
 ): Promise<void> {
   await scheduleDeletion(services.database, createdPaths);
 
@@ -34,7 +31,7 @@ export async function runFileTransaction(
       await scheduleDeletion(transaction, obsoletePaths);
       return obsoletePaths;
     });
-    changeEvents.forEach((event) => services.events.emit(event));
+    services.events.emit('libraryChanged');
   } finally {
     await deleteScheduledPaths(services, pathsToDelete);
   }

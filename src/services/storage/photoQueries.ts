@@ -1,4 +1,4 @@
-import type { PageRange, SqlExecutor } from '@/types/database.types';
+import type { SqlExecutor } from '@/types/database.types';
 import type { PhotoFilter, PhotoSummary } from '@/types/photo.types';
 import { splitSearchTerms } from '@/utils/text';
 
@@ -34,14 +34,14 @@ function buildOrderClause(filter: PhotoFilter, direction: 'ASC' | 'DESC'): strin
 export function listPhotoSummaries(
   executor: SqlExecutor,
   filter: PhotoFilter,
-  { offset, limit }: PageRange,
+  limit: number,
 ): Promise<PhotoSummary[]> {
   const { sql, parameters } = buildFilterCondition(filter);
   return executor.selectRows(
-    `SELECT id, photoNumber, capturedAt, tzOffsetMin, localDay, status, thumbnailUri, note, address,
+    `SELECT id, photoNumber, capturedAt, tzOffsetMin, localDay, status, thumbnailUri, note,
        (SELECT name FROM projects WHERE projects.id = projectId) AS projectName
-     FROM photos WHERE ${sql} ${buildOrderClause(filter, 'DESC')} LIMIT ? OFFSET ?`,
-    [...parameters, limit, offset],
+     FROM photos WHERE ${sql} ${buildOrderClause(filter, 'DESC')} LIMIT ?`,
+    [...parameters, limit],
   );
 }
 

@@ -96,14 +96,6 @@ export function countPendingPhotos(executor: SqlExecutor): Promise<number> {
   );
 }
 
-/** Excludes thumbnails, which are under 1% of a photo's files. */
-export function sumPhotoByteCounts(executor: SqlExecutor): Promise<number> {
-  return selectValue(
-    executor,
-    'SELECT total(originalByteCount + stampedByteCount + previewByteCount) FROM photos',
-  );
-}
-
 type StampedPaths = Pick<Photo, 'stampedUri' | 'previewUri' | 'thumbnailUri'>;
 
 /** For a photo that is known to be stamped. */

@@ -1,4 +1,4 @@
-import type { PageRange, SqlExecutor } from '@/types/database.types';
+import type { SqlExecutor } from '@/types/database.types';
 import type { Project, ProjectFields, ProjectSummary } from '@/types/project.types';
 import { createId } from '@/utils/ids';
 import { foldCase, foldForSearch, splitSearchTerms } from '@/utils/text';
@@ -70,7 +70,7 @@ export function reservePhotoNumbers(
 export function listProjectSummaries(
   executor: SqlExecutor,
   searchText: string,
-  { offset, limit }: PageRange,
+  limit: number,
 ): Promise<ProjectSummary[]> {
   const condition = joinConditions(
     splitSearchTerms(searchText).map((term) => ({
@@ -88,7 +88,7 @@ export function listProjectSummaries(
          (SELECT thumbnailUri ${fromProjectPhotos} AND id = projects.coverPhotoId),
          (SELECT thumbnailUri ${fromProjectPhotos} AND thumbnailUri IS NOT NULL ${takeNewest})
        ) AS coverThumbnailUri
-     FROM projects WHERE ${condition.sql} ORDER BY updatedAt DESC, id DESC LIMIT ? OFFSET ?`,
-    [...condition.parameters, limit, offset],
+     FROM projects WHERE ${condition.sql} ORDER BY updatedAt DESC, id DESC LIMIT ?`,
+    [...condition.parameters, limit],
   );
 }

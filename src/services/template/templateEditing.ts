@@ -7,6 +7,7 @@ import {
   listTemplates,
   templateTable,
 } from '@/services/storage/templateRepository';
+import type { SqlExecutor } from '@/types/database.types';
 import type { StorageServices } from '@/types/services.types';
 import type { TemplateRecord } from '@/types/template.types';
 import { UserFacingError } from '@/utils/errors';
@@ -16,10 +17,10 @@ import { createUniqueName, normalizeLine } from '@/utils/text';
 import { getCustomLineError, getTemplateNameError, normalizeStampStyle } from './templateValues';
 
 /** Returns an unsaved copy of the default template. */
-export async function copyDefaultTemplate({ database }: StorageServices): Promise<TemplateRecord> {
-  const { defaultTemplateId } = await readSettings(database);
-  const { name, style } = await templateTable.getRecord(database, defaultTemplateId);
-  const usedNames = (await listTemplates(database)).map((template) => template.name);
+export async function copyDefaultTemplate(executor: SqlExecutor): Promise<TemplateRecord> {
+  const { defaultTemplateId } = await readSettings(executor);
+  const { name, style } = await templateTable.getRecord(executor, defaultTemplateId);
+  const usedNames = (await listTemplates(executor)).map((template) => template.name);
   return {
     id: createId(),
     name: createUniqueName(name, usedNames, MAX_TEMPLATE_NAME_LENGTH),
@@ -44,7 +45,6 @@ export async function saveTemplate(
   const name = normalizeLine(draft.name);
   const style = normalizeStampStyle(draft.style);
   await runFileTransaction(services, {
-    changeEvents: ['templatesChanged'],
     async commitRows(transaction) {
       await cancelDeletion(transaction, style.logoUri ? [style.logoUri] : []);
       const storedTemplate = await templateTable.findRecord(transaction, draft.id);
@@ -61,7 +61,6 @@ export async function saveTemplate(
 /** Deleting the default template makes the first remaining one the default. */
 export function deleteTemplate(services: StorageServices, templateId: string): Promise<void> {
   return runFileTransaction(services, {
-    changeEvents: ['settingsChanged', 'templatesChanged'],
     async commitRows(transaction) {
       const templates = await listTemplates(transaction);
       const deletedTemplate = templates.find(({ id }) => id === templateId);

@@ -9,6 +9,7 @@ import { getCardinalPoint } from './measures';
 
 const LOW_ACCURACY_THRESHOLD_M = 100;
 
+export const FULL_DATE_FORMAT: DateFormat = 'yyyy-MM-dd HH:mm:ss';
 export const EXTERNAL_SOURCE_MARK = '(external source)';
 
 /** The coordinates with their caveats, or the reason why there are none. */
@@ -34,9 +35,6 @@ export function formatHeading({ headingDeg, isHeadingMagnetic }: Readings): stri
   return `${roundedDeg}° ${getCardinalPoint(roundedDeg)}${isHeadingMagnetic ? ' (magnetic)' : ''}`;
 }
 
-export function formatCaptureTime(
-  time: CaptureTime,
-  dateFormat: DateFormat = 'yyyy-MM-dd HH:mm:ss',
-): string {
+export function formatCaptureTime(time: CaptureTime, dateFormat = FULL_DATE_FORMAT): string {
   return `${formatLocalTime(time, dateFormat)} ${formatUtcOffset(time.tzOffsetMin)}`;
 }

@@ -1,11 +1,10 @@
-import pTimeout from 'p-timeout';
-
 import type { FormatDefinition, PartContext } from '@/services/export/formatDefinition';
 import { createTemporaryPath } from '@/services/storage/paths';
 import { readSettings } from '@/services/storage/settingsRepository';
 import { templateTable } from '@/services/storage/templateRepository';
 import type { CoreServices } from '@/types/services.types';
 import { splitByWeight, sumValues } from '@/utils/arrays';
+import { rejectOnAbort } from '@/utils/cancellation';
 import { UserFacingError } from '@/utils/errors';
 
 import { createCoverPage } from './coverPage';
@@ -16,7 +15,7 @@ import { createSitePlanPages } from './sitePlanPage';
 
 /** Bounds the memory of the printer's web view, and sets the granularity of the progress bar. */
 const IMAGES_PER_BATCH = 20;
-const PRINT_TIMEOUT_MS = 90_000;
+
 const PAGE_BYTE_COUNT = 100_000;
 
 /** The logo on the newest photo, or else that of the default template. */
@@ -41,9 +40,14 @@ async function listReportPages(context: PartContext): Promise<NumberedPage[]> {
 }
 
 async function printToBytes({ printer, files }: CoreServices, html: string): Promise<Uint8Array> {
+  const printedUri = await printer.printToFile(html).catch((cause: unknown) => {
+    throw new UserFacingError('The phone could not make the PDF. Close other apps and try again.', {
+      cause,
+    });
+  });
   const temporaryPath = createTemporaryPath();
   try {
-    await files.importFile(await printer.printToFile(html), temporaryPath);
+    await files.importFile(printedUri, temporaryPath);
     return await files.readBytes(temporaryPath);
   } finally {
     await files.deletePath(temporaryPath);
@@ -61,13 +65,7 @@ async function writeReport(context: PartContext): Promise<void> {
   const pages = await listReportPages(context);
   for (const batch of splitByWeight(pages, IMAGES_PER_BATCH, (page) => page.imagePaths.length)) {
     const html = await buildReportHtml(context, batch);
-    const batchBytes = await pTimeout(printToBytes(services, html), {
-      milliseconds: PRINT_TIMEOUT_MS,
-      message: new UserFacingError(
-        'The phone took too long to make the PDF. Close other apps and try again.',
-      ),
-      signal,
-    });
+    const batchBytes = await rejectOnAbort(printToBytes(services, html), signal);
     const batchDocument = await PDFDocument.load(batchBytes, { parseSpeed: ParseSpeeds.Fastest });
     const pageIndices = batchDocument.getPageIndices();
     // The iOS printer is reported to append one blank page.

@@ -1,0 +1,51 @@
+import { useDeferredValue, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { IconButton } from '@/components/shared/IconButton';
+import { TemplatePreview } from '@/components/template/TemplatePreview';
+import { useMeasuredSize } from '@/hooks/shared/useMeasuredSize';
+import { sharedStyles } from '@/theme/sharedStyles';
+import { palette, sizes, spacing } from '@/theme/theme';
+import type { StampStyle } from '@/types/template.types';
+import { fitSize, PORTRAIT_PHOTO_SIZE, swapDimensions } from '@/utils/geometry';
+
+const HEIGHT_FRACTION = 0.36;
+
+/** On a small phone the full preview and the keyboard would leave no room for the input. */
+const HEIGHT_FRACTION_WITH_KEYBOARD = 0.15;
+
+export function PinnedPreview({ stampStyle }: { stampStyle: StampStyle }) {
+  const [isLandscape, setIsLandscape] = useState(false);
+  const { size: regionSize, handleLayout } = useMeasuredSize();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const height =
+    useWindowDimensions().height *
+    (isKeyboardVisible ? HEIGHT_FRACTION_WITH_KEYBOARD : HEIGHT_FRACTION);
+  // A slider stays responsive when the preview cannot keep up with every step.
+  const deferredStyle = useDeferredValue(stampStyle);
+
+  const previewSize =
+    regionSize &&
+    fitSize(isLandscape ? swapDimensions(PORTRAIT_PHOTO_SIZE) : PORTRAIT_PHOTO_SIZE, {
+      width: regionSize.width - 2 * sizes.touchTarget,
+      height: regionSize.height - 2 * spacing.sm,
+    });
+
+  return (
+    <View onLayout={handleLayout} style={[sharedStyles.center, styles.region, { height }]}>
+      {previewSize && <TemplatePreview stampStyle={deferredStyle} size={previewSize} />}
+      <IconButton
+        label={isLandscape ? 'Preview in portrait' : 'Preview in landscape'}
+        icon="screen-rotation"
+        onPress={() => setIsLandscape(!isLandscape)}
+        style={styles.flipButton}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  region: { backgroundColor: palette.deepNavy },
+  flipButton: { position: 'absolute', right: 0, bottom: 0 },
+});

@@ -1,0 +1,41 @@
+import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+
+import { useStackNavigation } from './useStackNavigation';
+
+export interface LeaveGuard {
+  isAsking: boolean;
+  confirmLeaving: () => void;
+  cancelLeaving: () => void;
+  /** Lets the next navigation pass, for use after a save or delete. */
+  allowLeaving: () => void;
+}
+
+/** Intercepts every way of leaving a screen with unsaved changes, unless `trySave` stores them. */
+export function useLeaveGuard(hasChanges: boolean, trySave?: () => Promise<boolean>): LeaveGuard {
+  const navigation = useStackNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const isLeavingAllowedRef = useRef(false);
+
+  usePreventRemove(hasChanges, async ({ data: { action } }) => {
+    if (isLeavingAllowedRef.current || (await trySave?.())) {
+      navigation.dispatch(action);
+    } else {
+      setBlockedAction(action);
+    }
+  });
+
+  return {
+    isAsking: blockedAction !== null,
+    confirmLeaving() {
+      setBlockedAction(null);
+      if (blockedAction) {
+        navigation.dispatch(blockedAction);
+      }
+    },
+    cancelLeaving: () => setBlockedAction(null),
+    allowLeaving() {
+      isLeavingAllowedRef.current = true;
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import { UTCDate } from '@date-fns/utc';
+import { add } from 'date-fns/add';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { formatISO } from 'date-fns/formatISO';
+import { getISODay } from 'date-fns/getISODay';
+
+import type { DayRange } from '@/types/photo.types';
+
+/* Days are `yyyy-MM-dd` strings, which belong to no time zone and sort as text. */
+
+function convertToDay(date: Date): string {
+  return formatISO(date, { representation: 'date' });
+}
+
+export function shiftDay(day: string, duration: { days?: number; months?: number }): string {
+  return convertToDay(add(new UTCDate(day), duration));
+}
+
+export function getMonthRange(day: string): DayRange {
+  return { startDay: `${day.slice(0, 7)}-01`, endDay: convertToDay(endOfMonth(new UTCDate(day))) };
+}
+
+/** Lists the days of the month, after a null for each weekday between Monday and the 1st. */
+export function listMonthCells(day: string): (string | null)[] {
+  const start = new UTCDate(getMonthRange(day).startDay);
+  const days = eachDayOfInterval({ start, end: endOfMonth(start) }).map(convertToDay);
+  return [...Array<null>(getISODay(start) - 1).fill(null), ...days];
+}
+
+export function listDayRangePresets(today: string): { label: string; range: DayRange }[] {
+  const yesterday = shiftDay(today, { days: -1 });
+  return [
+    { label: 'Today', range: { startDay: today, endDay: today } },
+    { label: 'Yesterday', range: { startDay: yesterday, endDay: yesterday } },
+    { label: 'Last 7 days', range: { startDay: shiftDay(today, { days: -6 }), endDay: today } },
+    { label: 'This month', range: getMonthRange(today) },
+  ];
+}
