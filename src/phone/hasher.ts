@@ -1,0 +1,10 @@
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
+
+import type { Hasher } from '@/types/system.types';
+
+export const hasher: Hasher = {
+  async computeSha256(bytes) {
+    const hash = await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>);
+    return Array.from(new Uint8Array(hash), (byte) => byte.toString(16).padStart(2, '0')).join('');
+  },
+};
