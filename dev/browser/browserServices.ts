@@ -60,9 +60,7 @@ export const browserServices: PlatformServices = {
 
   printer: {
     printToFile: async (html) =>
-      URL.createObjectURL(
-        await fetchBlob(PRINT_ENDPOINT_PATH, { method: 'POST', body: new Blob([html]) }),
-      ),
+      URL.createObjectURL(await fetchBlob(PRINT_ENDPOINT_PATH, { method: 'POST', body: html })),
   },
 
   network: {

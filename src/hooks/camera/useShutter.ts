@@ -3,7 +3,7 @@ import { type RefObject, useRef } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { releaseShutter } from '@/services/capture/shutter';
 import type { SensorSession } from '@/services/sensors/sensorSession';
-import { explainWriteFailure } from '@/services/storage/freeSpace';
+import { explainFailure } from '@/services/storage/freeSpace';
 import { changeExposureCount, useCameraStore } from '@/stores/cameraStore';
 import { showToast } from '@/stores/toastStore';
 import type { CameraHandle } from '@/types/camera.types';
@@ -34,7 +34,7 @@ export function useShutter(
         imagePath: photo.originalUri,
       });
     } catch (error) {
-      const cause = await explainWriteFailure(services.files, error);
+      const cause = await explainFailure(services.files, error);
       showToast({ severity: 'error', message: `The photo failed to save. ${cause}` });
     } finally {
       changeExposureCount(-1);

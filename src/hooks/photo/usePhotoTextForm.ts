@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { getPhotoTextFields, savePhotoText, validatePhotoText } from '@/services/photo/photoText';
-import { explainWriteFailure } from '@/services/storage/freeSpace';
+import { explainFailure } from '@/services/storage/freeSpace';
 import { showToast } from '@/stores/toastStore';
 import type { Photo, PhotoTextFields } from '@/types/photo.types';
 
@@ -37,7 +37,7 @@ export function usePhotoTextForm(photo: Photo) {
       }
       return true;
     } catch (error) {
-      showToast({ severity: 'error', message: await explainWriteFailure(services.files, error) });
+      showToast({ severity: 'error', message: await explainFailure(services.files, error) });
       return false;
     }
   }

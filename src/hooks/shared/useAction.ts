@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { explainWriteFailure } from '@/services/storage/freeSpace';
+import { explainFailure } from '@/services/storage/freeSpace';
 import { showToast } from '@/stores/toastStore';
 
 /** Runs one user action at a time, which absorbs double taps, and shows a failure as a toast. */
@@ -19,7 +19,7 @@ export function useAction() {
     try {
       await action();
     } catch (error) {
-      showToast({ severity: 'error', message: await explainWriteFailure(files, error) });
+      showToast({ severity: 'error', message: await explainFailure(files, error) });
     } finally {
       isRunningRef.current = false;
       setIsRunning(false);

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { explainWriteFailure } from '@/services/storage/freeSpace';
+import { explainFailure } from '@/services/storage/freeSpace';
 import type { TaskControl, TaskProgress } from '@/types/task.types';
 
 export type TaskState<Result> =
@@ -37,7 +37,7 @@ export function useCancellableTask<Result>() {
       setState({ phase: 'done', result });
       return result;
     } catch (error) {
-      const message = await explainWriteFailure(files, error);
+      const message = await explainFailure(files, error);
       setState(signal.aborted ? { phase: 'idle' } : { phase: 'failed', message });
       return null;
     } finally {

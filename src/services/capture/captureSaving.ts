@@ -1,6 +1,6 @@
 import { runPendingLookups } from '@/services/lookup/photoLookups';
 import { updatePhoto } from '@/services/photo/photoUpdate';
-import { explainWriteFailure } from '@/services/storage/freeSpace';
+import { explainFailure } from '@/services/storage/freeSpace';
 import { photoTable } from '@/services/storage/photoRepository';
 import type { CaptureTarget, Photo, Readings } from '@/types/photo.types';
 import type { AppServices, CoreServices } from '@/types/services.types';
@@ -18,7 +18,7 @@ async function importOriginal(services: CoreServices, photo: Photo, cameraFileUr
   try {
     await services.files.importFile(cameraFileUri, photo.originalUri);
   } catch (error) {
-    const failureMessage = await explainWriteFailure(services.files, error);
+    const failureMessage = await explainFailure(services.files, error);
     await updatePhoto(services, photo.id, () => ({
       status: 'failed',
       failureMessage,

@@ -1,103 +1,135 @@
-import { strToU8 } from 'fflate';
-import piexif from 'piexifjs';
-
 import type { Size } from '@/types/geometry.types';
 import type { Readings } from '@/types/photo.types';
 import { hasCoordinates } from '@/utils/geo';
 import { formatLocalTime, formatUtcOffset } from '@/utils/localTime';
 
+import { encodeExif, type ExifEntry } from './exifEncoding';
 import { createApp1Segment } from './jpegSegments';
 
-const { ExifIFD, GPSIFD, ImageIFD } = piexif;
-
-/** piexifjs predates EXIF 2.31, so its public tag table is extended with the offset tags. */
-const OFFSET_TIME_TAGS = {
-  OffsetTime: 0x9010,
+const TAGS = {
+  Orientation: 0x0112,
+  XResolution: 0x011a,
+  YResolution: 0x011b,
+  ResolutionUnit: 0x0128,
+  YCbCrPositioning: 0x0213,
+  ExifVersion: 0x9000,
+  DateTimeOriginal: 0x9003,
+  DateTimeDigitized: 0x9004,
   OffsetTimeOriginal: 0x9011,
   OffsetTimeDigitized: 0x9012,
+  ComponentsConfiguration: 0x9101,
+  SubSecTimeOriginal: 0x9291,
+  FlashpixVersion: 0xa000,
+  ColorSpace: 0xa001,
+  PixelXDimension: 0xa002,
+  PixelYDimension: 0xa003,
+  ImageUniqueID: 0xa420,
+  GPSVersionID: 0,
+  GPSLatitudeRef: 1,
+  GPSLatitude: 2,
+  GPSLongitudeRef: 3,
+  GPSLongitude: 4,
+  GPSAltitudeRef: 5,
+  GPSAltitude: 6,
+  GPSImgDirectionRef: 16,
+  GPSImgDirection: 17,
+  GPSMapDatum: 18,
+  GPSHPositioningError: 31,
 };
-for (const [name, tag] of Object.entries(OFFSET_TIME_TAGS)) {
-  piexif.TAGS.Exif[tag] = { name, type: 'Ascii' };
-}
 
-const UPRIGHT_ORIENTATION = 1;
+const COLOR_SPACES = { srgb: 1, uncalibrated: 0xffff };
+
+/** Upright pixels, and the standard's default for each tag that it requires. */
+const IMAGE_ENTRIES: ExifEntry[] = [
+  [TAGS.Orientation, 'short', [1]],
+  [TAGS.XResolution, 'rational', [72, 1]],
+  [TAGS.YResolution, 'rational', [72, 1]],
+  [TAGS.ResolutionUnit, 'short', [2]],
+  [TAGS.YCbCrPositioning, 'short', [1]],
+];
 
 /** 0.0001 arc seconds is about 3 mm. */
 const STEPS_PER_ARC_SECOND = 10_000;
 const STEPS_PER_ARC_MINUTE = 60 * STEPS_PER_ARC_SECOND;
 const STEPS_PER_DEGREE = 60 * STEPS_PER_ARC_MINUTE;
 
-type Rational = [numerator: number, denominator: number];
-type Tags = Record<number, string | number | number[] | Rational[]>;
-
 interface ExifContent {
   photoId: string;
   readings: Readings;
   size: Size;
   includesPosition: boolean;
+  hasColorProfile: boolean;
 }
 
-function encodeRational(value: number): Rational {
+function convertToRational(value: number): number[] {
   return [Math.round(Math.abs(value) * 1000), 1000];
 }
 
-function encodeAngle(degrees: number): Rational[] {
+function convertToDmsRationals(degrees: number): number[] {
   const steps = Math.round(Math.abs(degrees) * STEPS_PER_DEGREE);
   return [
     [Math.floor(steps / STEPS_PER_DEGREE), 1],
     [Math.floor(steps / STEPS_PER_ARC_MINUTE) % 60, 1],
     [steps % STEPS_PER_ARC_MINUTE, STEPS_PER_ARC_SECOND],
-  ];
+  ].flat();
 }
 
-function createGpsTags({ readings, includesPosition }: ExifContent): Tags {
-  const tags: Tags = {};
+function listGpsEntries({ readings, includesPosition }: ExifContent): ExifEntry[] {
+  const entries: ExifEntry[] = [];
   if (includesPosition && hasCoordinates(readings)) {
-    tags[GPSIFD.GPSMapDatum] = 'WGS-84';
-    tags[GPSIFD.GPSLatitudeRef] = readings.lat < 0 ? 'S' : 'N';
-    tags[GPSIFD.GPSLatitude] = encodeAngle(readings.lat);
-    tags[GPSIFD.GPSLongitudeRef] = readings.lon < 0 ? 'W' : 'E';
-    tags[GPSIFD.GPSLongitude] = encodeAngle(readings.lon);
+    entries.push(
+      [TAGS.GPSMapDatum, 'ascii', 'WGS-84'],
+      [TAGS.GPSLatitudeRef, 'ascii', readings.lat < 0 ? 'S' : 'N'],
+      [TAGS.GPSLatitude, 'rational', convertToDmsRationals(readings.lat)],
+      [TAGS.GPSLongitudeRef, 'ascii', readings.lon < 0 ? 'W' : 'E'],
+      [TAGS.GPSLongitude, 'rational', convertToDmsRationals(readings.lon)],
+    );
   }
   if (includesPosition && readings.altitudeM !== null) {
-    tags[GPSIFD.GPSAltitudeRef] = readings.altitudeM < 0 ? 1 : 0;
-    tags[GPSIFD.GPSAltitude] = encodeRational(readings.altitudeM);
+    entries.push(
+      [TAGS.GPSAltitudeRef, 'byte', [readings.altitudeM < 0 ? 1 : 0]],
+      [TAGS.GPSAltitude, 'rational', convertToRational(readings.altitudeM)],
+    );
   }
   if (includesPosition && readings.accuracyM !== null) {
-    tags[GPSIFD.GPSHPositioningError] = encodeRational(readings.accuracyM);
+    entries.push([TAGS.GPSHPositioningError, 'rational', convertToRational(readings.accuracyM)]);
   }
   if (readings.headingDeg !== null) {
-    tags[GPSIFD.GPSImgDirectionRef] = readings.isHeadingMagnetic ? 'M' : 'T';
-    tags[GPSIFD.GPSImgDirection] = encodeRational(readings.headingDeg);
+    entries.push(
+      [TAGS.GPSImgDirectionRef, 'ascii', readings.isHeadingMagnetic ? 'M' : 'T'],
+      [TAGS.GPSImgDirection, 'rational', convertToRational(readings.headingDeg)],
+    );
   }
-  if (Object.keys(tags).length > 0) {
-    tags[GPSIFD.GPSVersionID] = [2, 3, 0, 0];
-  }
-  return tags;
+  return entries.length > 0 ? [[TAGS.GPSVersionID, 'byte', [2, 3, 0, 0]], ...entries] : [];
+}
+
+function listExifEntries({ photoId, readings, size, hasColorProfile }: ExifContent): ExifEntry[] {
+  const localTime = formatLocalTime(readings, 'yyyy:MM:dd HH:mm:ss');
+  const utcOffset = formatUtcOffset(readings.tzOffsetMin);
+  return [
+    [TAGS.ExifVersion, 'undefined', '0231'],
+    [TAGS.FlashpixVersion, 'undefined', '0100'],
+    [TAGS.ComponentsConfiguration, 'undefined', [1, 2, 3, 0]],
+    [TAGS.ColorSpace, 'short', [hasColorProfile ? COLOR_SPACES.uncalibrated : COLOR_SPACES.srgb]],
+    [TAGS.DateTimeOriginal, 'ascii', localTime],
+    [TAGS.DateTimeDigitized, 'ascii', localTime],
+    [TAGS.OffsetTimeOriginal, 'ascii', utcOffset],
+    [TAGS.OffsetTimeDigitized, 'ascii', utcOffset],
+    [TAGS.SubSecTimeOriginal, 'ascii', formatLocalTime(readings, 'SSS')],
+    [TAGS.PixelXDimension, 'long', [size.width]],
+    [TAGS.PixelYDimension, 'long', [size.height]],
+    // EXIF defines this tag as 32 hexadecimal digits.
+    [TAGS.ImageUniqueID, 'ascii', photoId.replaceAll('-', '')],
+  ];
 }
 
 /** Unknown values get no tag. */
 export function createExifSegment(content: ExifContent): Uint8Array {
-  const { photoId, readings, size } = content;
-  const localTime = formatLocalTime(readings, 'yyyy:MM:dd HH:mm:ss');
-  const utcOffset = formatUtcOffset(readings.tzOffsetMin);
-
-  const latin1Payload = piexif.dump({
-    '0th': { [ImageIFD.Orientation]: UPRIGHT_ORIENTATION, [ImageIFD.DateTime]: localTime },
-    Exif: {
-      [ExifIFD.ExifVersion]: '0231',
-      [ExifIFD.DateTimeOriginal]: localTime,
-      [ExifIFD.DateTimeDigitized]: localTime,
-      [ExifIFD.SubSecTimeOriginal]: formatLocalTime(readings, 'SSS'),
-      [OFFSET_TIME_TAGS.OffsetTime]: utcOffset,
-      [OFFSET_TIME_TAGS.OffsetTimeOriginal]: utcOffset,
-      [OFFSET_TIME_TAGS.OffsetTimeDigitized]: utcOffset,
-      [ExifIFD.PixelXDimension]: size.width,
-      [ExifIFD.PixelYDimension]: size.height,
-      // EXIF defines this tag as 32 hexadecimal digits.
-      [ExifIFD.ImageUniqueID]: photoId.replaceAll('-', ''),
-    },
-    GPS: createGpsTags(content),
-  });
-  return createApp1Segment(strToU8(latin1Payload, true));
+  return createApp1Segment(
+    encodeExif({
+      image: IMAGE_ENTRIES,
+      exif: listExifEntries(content),
+      gps: listGpsEntries(content),
+    }),
+  );
 }

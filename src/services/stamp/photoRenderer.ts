@@ -74,11 +74,15 @@ export async function renderStampedPhoto(request: RenderRequest): Promise<Render
   assertSupportedOriginal(originalBytes);
   // Without its profile no Skia build converts the pixels, so the profile also fits the output.
   const { untaggedBytes, profileSegments } = separateColorProfile(originalBytes);
-  const includesPosition = isFieldVisible(style, 'coords');
+  const exifContent = {
+    photoId,
+    readings,
+    includesPosition: isFieldVisible(style, 'coords'),
+    hasColorProfile: profileSegments.length > 0,
+  };
 
   function encodeWithMetadata(image: SkImage, quality: number) {
-    const size = getImageSize(image);
-    const exifSegment = createExifSegment({ photoId, readings, size, includesPosition });
+    const exifSegment = createExifSegment({ ...exifContent, size: getImageSize(image) });
     const jpegBytes = encodeImage(image, ImageFormat.JPEG, quality);
     return replaceMetadata(jpegBytes, [exifSegment, ...profileSegments]);
   }

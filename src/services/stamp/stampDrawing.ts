@@ -79,10 +79,10 @@ function drawText(canvas: SkCanvas, { textBoxes }: StampGeometry, { style, fonts
 export function drawStamp(canvas: SkCanvas, pictureSize: Size, stamp: Stamp): void {
   const logoSize = stamp.logo && getImageSize(stamp.logo);
   const geometry = computeStampGeometry({ ...stamp, pictureSize, logoSize });
-  const pixelsPerUnit = pictureSize.width / geometry.bounds.width;
+  const { bounds } = geometry;
 
   canvas.save();
-  canvas.scale(pixelsPerUnit, pixelsPerUnit);
+  canvas.scale(pictureSize.width / bounds.width, pictureSize.height / bounds.height);
   drawBackground(canvas, geometry, stamp.style);
   drawText(canvas, geometry, stamp);
   if (stamp.logo && geometry.logo) {

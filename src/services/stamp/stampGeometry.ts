@@ -104,8 +104,8 @@ export function computeStampGeometry(input: GeometryInput): StampGeometry {
   const { pictureSize, lines, style, fonts } = input;
   const layout = LAYOUT_DEFINITIONS[style.layout];
   const unitsPerPixel = SHORT_SIDE / Math.min(pictureSize.width, pictureSize.height);
-  const width = pictureSize.width * unitsPerPixel;
-  const height = pictureSize.height * unitsPerPixel;
+  const width = Math.round(pictureSize.width * unitsPerPixel);
+  const height = Math.round(pictureSize.height * unitsPerPixel);
   const bounds = { x: 0, y: 0, width, height };
 
   const logoSize =

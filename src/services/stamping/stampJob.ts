@@ -4,7 +4,7 @@ import { updatePhoto } from '@/services/photo/photoUpdate';
 import { findNearestPlace } from '@/services/places/nearestPlace';
 import { renderStampedPhoto } from '@/services/stamp/photoRenderer';
 import { loadStampFonts } from '@/services/stamp/stampFonts';
-import { explainWriteFailure } from '@/services/storage/freeSpace';
+import { explainFailure } from '@/services/storage/freeSpace';
 import { photoTable } from '@/services/storage/photoRepository';
 import { projectTable } from '@/services/storage/projectRepository';
 import { readSettings } from '@/services/storage/settingsRepository';
@@ -96,7 +96,7 @@ async function renderOnce(
 }
 
 async function reportFailure(services: CoreServices, photoId: string, error: unknown) {
-  const failureMessage = await explainWriteFailure(services.files, error);
+  const failureMessage = await explainFailure(services.files, error);
   let subject = 'A photo';
   try {
     const photo = await updatePhoto(services, photoId, ({ stampedUri }) => ({

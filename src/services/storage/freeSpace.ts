@@ -2,6 +2,9 @@ import { BYTES_PER_MEGABYTE, LOW_STORAGE_BYTE_COUNT } from '@/constants/limits';
 import type { FileStorage } from '@/types/file.types';
 import { UserFacingError } from '@/utils/errors';
 import { formatByteCount } from '@/utils/quantities';
+import { truncateText } from '@/utils/text';
+
+const MAX_ERROR_TEXT_LENGTH = 140;
 
 /** Left free for the database journal. */
 const RESERVED_BYTE_COUNT = BYTES_PER_MEGABYTE;
@@ -26,14 +29,15 @@ export async function assertFreeSpace(
 }
 
 /**
- * Returns the user-facing cause of a failed operation that writes. Native errors do not identify
+ * Returns the user-facing cause of a failed operation. Native errors do not identify
  * a full disk, so the free space decides.
  */
-export async function explainWriteFailure(files: FileStorage, error: unknown): Promise<string> {
+export async function explainFailure(files: FileStorage, error: unknown): Promise<string> {
   if (error instanceof UserFacingError) {
     return error.message;
   }
-  return isStorageLow(await files.getFreeByteCount())
-    ? 'The phone’s storage is full. Free up some space and try again.'
-    : 'The phone could not read or write its storage. Try again.';
+  if (isStorageLow(await files.getFreeByteCount())) {
+    return 'The phone’s storage is full. Free up some space and try again.';
+  }
+  return `Try again. The phone reported: ${truncateText(String(error), MAX_ERROR_TEXT_LENGTH)}`;
 }

@@ -17,6 +17,8 @@ export async function openLibrary(
 ): Promise<Database> {
   const database = createDatabase(connection);
 
+  // The app has one connection. Exclusive locking lets the write-ahead log work without shared memory.
+  await connection.execAsync('PRAGMA busy_timeout = 5000; PRAGMA locking_mode = EXCLUSIVE;');
   const schemaVersion = await selectValue<number>(database, 'PRAGMA user_version');
   if (schemaVersion > migrations.length) {
     throw new UserFacingError(
@@ -25,8 +27,6 @@ export async function openLibrary(
   }
 
   await connection.execAsync(`
-    PRAGMA busy_timeout = 5000;
-    PRAGMA locking_mode = EXCLUSIVE;
     PRAGMA journal_mode = WAL;
     PRAGMA synchronous = FULL;
     PRAGMA foreign_keys = ON;

@@ -22,7 +22,7 @@ export function TemplateSwitch({ template }: { template: TemplateRecord }) {
       >
         <View style={styles.caption}>
           <AppText {...TEXT_PROPS} variant="chip" color={palette.secondaryOnLight}>
-            Template
+            Stamp
           </AppText>
           <Icon name="arrow-drop-down" color={palette.secondaryOnLight} size={18} />
         </View>

@@ -41,10 +41,8 @@ export function renderPhotoFrame(images: InlineImages, photo: Photo): Markup {
 }
 
 function renderPhotoCell(images: InlineImages, photo: Photo, { project, options }: PartContext) {
-  const rows = [
-    ...listPhotoDetails(photo, project),
-    { label: 'Original SHA-256', text: photo.originalSha256 ?? '' },
-  ];
+  // The hash has a line of its own, so that it is not broken and can be searched for.
+  const hash = markup`<p class="hint hash">Original SHA-256 <span>${photo.originalSha256}</span></p>`;
   const note = hasLongNote(photo, options)
     ? markup`<p class="hint">The note on this photo follows this page.</p>`
     : photo.note && markup`<p class="text" dir="auto">${photo.note}</p>`;
@@ -53,8 +51,9 @@ function renderPhotoCell(images: InlineImages, photo: Photo, { project, options 
     ${renderPhotoCaption(photo)}
     <div class="evidence">
       ${renderPhotoFrame(images, photo)}
-      ${options.includesMetadataTables && renderDetailTable(rows)}
+      ${options.includesMetadataTables && renderDetailTable(listPhotoDetails(photo, project))}
     </div>
+    ${options.includesMetadataTables && hash}
     ${note}
   </section>`;
 }

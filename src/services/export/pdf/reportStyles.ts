@@ -6,15 +6,17 @@ export const BODY_WIDTH_EM = 57;
 /*
  * Every length is in em of a font size that follows the page's width, because the iOS and Android
  * web views map CSS pixels to paper differently. A page is slightly shorter than A4, and the last
- * has no break after it, so that rounding cannot add a blank page.
+ * has no break after it, so that rounding cannot add a blank page. Its size containment also stops
+ * the printer from growing the boxes inside it.
  */
 export const REPORT_CSS = `
 @page { size: A4; margin: 0; }
 * { box-sizing: border-box; margin: 0; min-width: 0; min-height: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
-body { color: ${palette.navy}; font-family: 'Roboto Slab', serif; font-variant-ligatures: none; overflow-wrap: anywhere; }
+body { color: ${palette.navy}; font-family: 'Roboto Slab', serif; font-variant-ligatures: none;
+  text-rendering: geometricPrecision; overflow-wrap: anywhere; }
 
-.page { position: relative; container-type: inline-size; aspect-ratio: 210 / 295; break-inside: avoid; }
+.page { position: relative; container-type: size; aspect-ratio: 210 / 295; break-inside: avoid; }
 .page + .page { break-before: page; }
 .sheet { position: absolute; inset: 0; display: flex; flex-direction: column; gap: 1.2em;
   padding: 4em 4.5em 2.6em; font-size: 1.5cqw; line-height: 1.4; }
@@ -28,6 +30,8 @@ h2 { flex: none; display: flex; flex-wrap: wrap; justify-content: space-between;
 h2 small, .hint { color: ${palette.secondaryOnLight}; font-weight: 400; }
 h2 small { font-size: 0.72em; }
 p, table { flex: none; }
+.hash { font-size: 0.75em; }
+.hash span { display: inline-block; }
 .text, td { white-space: pre-wrap; tab-size: 2; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; line-height: 1.25; }
 th, td { padding: 0.22em 0; border-bottom: 0.08em solid ${palette.ruleOnLight}; text-align: left; vertical-align: top; }

@@ -1,0 +1,69 @@
+import { createHash, randomUUID } from 'node:crypto';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+
+import { Database } from 'node-sqlite3-wasm';
+
+import type { SqlConnection } from '@/types/database.types';
+import type { FileStorage } from '@/types/file.types';
+import type { PlatformServices } from '@/types/services.types';
+import type { AssetReader, BundledAssetName } from '@/types/system.types';
+
+import { createLookupStandIn } from '../standIns/lookupStandIn';
+import { createNodeFileStorage, NATIVE_TEMPORARY_DIRECTORY } from './nodeFileStorage';
+
+export const DATABASE_FILE_NAME = 'plumbshot.db';
+
+/** Relative to the project root, which is the working directory of every npm script. */
+function getAssetPath(name: BundledAssetName): string {
+  if (name === 'places') {
+    return 'src/assets/generated/places.bin';
+  }
+  const familyWords = name.split(' ').slice(0, -1);
+  const weight = name.endsWith('Bold') ? '700Bold' : '400Regular';
+  const packageName = familyWords.join('-').toLowerCase();
+  return `node_modules/@expo-google-fonts/${packageName}/${weight}/${familyWords.join('')}_${weight}.ttf`;
+}
+
+export const nodeAssets: AssetReader = {
+  readAsset: async (name) => new Uint8Array(await fs.readFile(getAssetPath(name))),
+};
+
+export function computeSha256(bytes: Uint8Array): string {
+  return createHash('sha256').update(bytes).digest('hex');
+}
+
+export function openNodeDatabase(rootDirectory: string): SqlConnection {
+  const database = new Database(path.join(rootDirectory, DATABASE_FILE_NAME));
+  return {
+    execAsync: async (sql) => database.exec(sql),
+    runAsync: async (sql, parameters) => database.run(sql, parameters),
+    getAllAsync: async (sql, parameters) => database.all(sql, parameters) as never[],
+    closeAsync: async () => (database.isOpen ? database.close() : undefined),
+  };
+}
+
+/** Returns the URI of a new file, as the camera, the printer or a picker would. */
+export async function createNativeTemporaryFile(
+  files: FileStorage,
+  bytes: Uint8Array,
+): Promise<string> {
+  const storagePath = `${NATIVE_TEMPORARY_DIRECTORY}/${randomUUID()}`;
+  await files.writeBytes(storagePath, bytes);
+  return files.getUri(storagePath);
+}
+
+/** Real files and real SQLite under `rootDirectory`. A caller adds the other adapters that it uses. */
+export function createNodePlatform(
+  rootDirectory: string,
+  overrides: Partial<PlatformServices> = {},
+) {
+  return {
+    openDatabase: async () => openNodeDatabase(rootDirectory),
+    files: createNodeFileStorage(rootDirectory),
+    assets: nodeAssets,
+    hasher: { computeSha256: async (bytes) => computeSha256(bytes) },
+    lookups: createLookupStandIn(() => 'ok'),
+    ...overrides,
+  } as PlatformServices;
+}
