@@ -78,8 +78,8 @@ export interface PhotoQueueState {
   /** The camera's temporary file, recorded only when moving it into storage failed. */
   cameraFileUri: string | null;
   isRestampQueued: boolean;
-  /** Renders that started but never ended, which indicates a crash in the renderer. */
-  unfinishedRenderCount: number;
+  /** Renders started since the last success or manual retry. It limits a crash loop. */
+  renderAttemptCount: number;
   addressStatus: LookupStatus;
   weatherStatus: LookupStatus;
   /** Whether weather was switched on at capture. */

@@ -1,9 +1,9 @@
-import { UTCDate } from '@date-fns/utc';
 import { add } from 'date-fns/add';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { DayRange } from '@/types/photo.types';
 
@@ -14,16 +14,16 @@ function convertToDay(date: Date): string {
 }
 
 export function shiftDay(day: string, duration: { days?: number; months?: number }): string {
-  return convertToDay(add(new UTCDate(day), duration));
+  return convertToDay(add(parseISO(day), duration));
 }
 
 export function getMonthRange(day: string): DayRange {
-  return { startDay: `${day.slice(0, 7)}-01`, endDay: convertToDay(endOfMonth(new UTCDate(day))) };
+  return { startDay: `${day.slice(0, 7)}-01`, endDay: convertToDay(endOfMonth(parseISO(day))) };
 }
 
 /** Lists the days of the month, after a null for each weekday between Monday and the 1st. */
 export function listMonthCells(day: string): (string | null)[] {
-  const start = new UTCDate(getMonthRange(day).startDay);
+  const start = parseISO(getMonthRange(day).startDay);
   const days = eachDayOfInterval({ start, end: endOfMonth(start) }).map(convertToDay);
   return [...Array<null>(getISODay(start) - 1).fill(null), ...days];
 }

@@ -1,8 +1,11 @@
-import { UTCDate } from '@date-fns/utc';
 import { addMinutes } from 'date-fns/addMinutes';
 import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { CaptureTime, DayRange } from '@/types/photo.types';
+
+/** No time zone changed its clocks on this day. */
+const DAY_WITHOUT_CLOCK_CHANGE = '2021-01-20';
 
 export function getCaptureTime(date: Date): CaptureTime {
   // Subtraction from zero avoids the -0 that negation gives in UTC.
@@ -11,12 +14,7 @@ export function getCaptureTime(date: Date): CaptureTime {
 
 /** Returns a date whose UTC fields are the photo's local time. */
 export function shiftToLocalTime({ capturedAt, tzOffsetMin }: CaptureTime): Date {
-  return addMinutes(new UTCDate(capturedAt), tzOffsetMin);
-}
-
-/** Formats in the photo's own time zone, independent of the device's. */
-export function formatLocalTime(time: CaptureTime, pattern: string): string {
-  return format(shiftToLocalTime(time), pattern);
+  return addMinutes(capturedAt, tzOffsetMin);
 }
 
 /** For example `+09:00`. */
@@ -26,18 +24,29 @@ export function formatUtcOffset(tzOffsetMin: number): string {
   return `${tzOffsetMin < 0 ? '-' : '+'}${hours}:${minutes}`;
 }
 
-/** For example `2027-01-08T08:30:00+09:00`. */
-export function formatIsoWithOffset(time: CaptureTime): string {
-  return formatLocalTime(time, "yyyy-MM-dd'T'HH:mm:ss") + formatUtcOffset(time.tzOffsetMin);
+/** The `yyyy-MM-dd` day in the photo's own time zone. */
+export function getLocalDay(time: CaptureTime): string {
+  return shiftToLocalTime(time).toISOString().slice(0, 10);
 }
 
-export function getLocalDay(time: CaptureTime): string {
-  return formatLocalTime(time, 'yyyy-MM-dd');
+/** The `HH:mm:ss` time of day in the photo's own time zone. */
+export function getLocalTimeOfDay(time: CaptureTime): string {
+  return shiftToLocalTime(time).toISOString().slice(11, 19);
+}
+
+/** The current `yyyy-MM-dd` day in the device's time zone. */
+export function getToday(): string {
+  return getLocalDay(getCaptureTime(new Date()));
+}
+
+/** For example `2027-01-08T08:30:00+09:00`. */
+export function formatIsoWithOffset(time: CaptureTime): string {
+  return `${getLocalDay(time)}T${getLocalTimeOfDay(time)}${formatUtcOffset(time.tzOffsetMin)}`;
 }
 
 /** Formats a `yyyy-MM-dd` day, by default as `8 Jan 2027`. */
 export function formatDay(day: string, pattern = 'd MMM yyyy'): string {
-  return format(new UTCDate(day), pattern);
+  return format(parseISO(day), pattern);
 }
 
 export function formatDayRange({ startDay, endDay }: DayRange): string {
@@ -46,7 +55,14 @@ export function formatDayRange({ startDay, endDay }: DayRange): string {
     : `${formatDay(startDay)} – ${formatDay(endDay)}`;
 }
 
-/** The current `yyyy-MM-dd` day in the device's time zone. */
-export function getToday(): string {
-  return getLocalDay(getCaptureTime(new Date()));
+/**
+ * Formats in the photo's own time zone. `pattern` is an optional date followed by a time that
+ * starts with the hour. The two are formatted apart, because date-fns works in the device's zone,
+ * where the photo's time of day may fall into a daylight saving gap.
+ */
+export function formatLocalTime(time: CaptureTime, pattern: string): string {
+  const hourIndex = pattern.search(/h/i);
+  const dayText = hourIndex > 0 ? formatDay(getLocalDay(time), pattern.slice(0, hourIndex)) : '';
+  const timeOfDay = parseISO(`${DAY_WITHOUT_CLOCK_CHANGE}T${getLocalTimeOfDay(time)}`);
+  return dayText + format(timeOfDay, pattern.slice(hourIndex));
 }

@@ -8,7 +8,7 @@ test('a render error shows a recovery screen that leads back to the library', as
 }) => {
   await app.createProject('Bridge 12');
   await page.evaluate(() => {
-    window.SkiaApi.PictureRecorder = () => {
+    window.CanvasKit.PictureRecorder = function PictureRecorder() {
       throw new Error('Injected render error');
     };
   });

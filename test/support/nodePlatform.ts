@@ -1,5 +1,4 @@
 import { createHash, randomUUID } from 'node:crypto';
-import fs from 'node:fs/promises';
 import path from 'node:path';
 
 import { Database } from 'node-sqlite3-wasm';
@@ -7,27 +6,12 @@ import { Database } from 'node-sqlite3-wasm';
 import type { SqlConnection } from '@/types/database.types';
 import type { FileStorage } from '@/types/file.types';
 import type { PlatformServices } from '@/types/services.types';
-import type { AssetReader, BundledAssetName } from '@/types/system.types';
 
-import { createLookupStandIn } from '../standIns/lookupStandIn';
+import { nodeAssets } from './nodeAssets';
 import { createNodeFileStorage, NATIVE_TEMPORARY_DIRECTORY } from './nodeFileStorage';
+import { createLookupStandIn } from '../standIns/lookupStandIn';
 
 export const DATABASE_FILE_NAME = 'plumbshot.db';
-
-/** Relative to the project root, which is the working directory of every npm script. */
-function getAssetPath(name: BundledAssetName): string {
-  if (name === 'places') {
-    return 'src/assets/generated/places.bin';
-  }
-  const familyWords = name.split(' ').slice(0, -1);
-  const weight = name.endsWith('Bold') ? '700Bold' : '400Regular';
-  const packageName = familyWords.join('-').toLowerCase();
-  return `node_modules/@expo-google-fonts/${packageName}/${weight}/${familyWords.join('')}_${weight}.ttf`;
-}
-
-export const nodeAssets: AssetReader = {
-  readAsset: async (name) => new Uint8Array(await fs.readFile(getAssetPath(name))),
-};
 
 export function computeSha256(bytes: Uint8Array): string {
   return createHash('sha256').update(bytes).digest('hex');

@@ -14,11 +14,11 @@ import { readSettings } from '@/services/storage/settingsRepository';
 import { importLogo } from '@/services/template/logoImport';
 import { saveTemplate } from '@/services/template/templateEditing';
 
-import { createLookupStandIn } from '../standIns/lookupStandIn';
 import { createTaskControl, PITTSBURGH_READINGS } from './fixtures';
 import { createJpeg, createSolidImage } from './images';
 import { createNodeFileStorage } from './nodeFileStorage';
 import { createNativeTemporaryFile, createNodePlatform, DATABASE_FILE_NAME } from './nodePlatform';
+import { createLookupStandIn } from '../standIns/lookupStandIn';
 
 const runningApps = [];
 const rootDirectories = [];

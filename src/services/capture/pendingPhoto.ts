@@ -21,7 +21,7 @@ export const UNSTAMPED_PHOTO_FIELDS = {
   failureMessage: null,
   cameraFileUri: null,
   isRestampQueued: false,
-  unfinishedRenderCount: 0,
+  renderAttemptCount: 0,
   lookupAttemptCount: 0,
 } satisfies Partial<Photo>;
 

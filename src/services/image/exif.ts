@@ -18,7 +18,6 @@ const TAGS = {
   OffsetTimeOriginal: 0x9011,
   OffsetTimeDigitized: 0x9012,
   ComponentsConfiguration: 0x9101,
-  SubSecTimeOriginal: 0x9291,
   FlashpixVersion: 0xa000,
   ColorSpace: 0xa001,
   PixelXDimension: 0xa002,
@@ -115,7 +114,6 @@ function listExifEntries({ photoId, readings, size, hasColorProfile }: ExifConte
     [TAGS.DateTimeDigitized, 'ascii', localTime],
     [TAGS.OffsetTimeOriginal, 'ascii', utcOffset],
     [TAGS.OffsetTimeDigitized, 'ascii', utcOffset],
-    [TAGS.SubSecTimeOriginal, 'ascii', formatLocalTime(readings, 'SSS')],
     [TAGS.PixelXDimension, 'long', [size.width]],
     [TAGS.PixelYDimension, 'long', [size.height]],
     // EXIF defines this tag as 32 hexadecimal digits.

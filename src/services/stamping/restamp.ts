@@ -13,7 +13,8 @@ import { isStampOutdated } from './stampFreshness';
 function markRestampQueued(executor: SqlExecutor, photoIds: readonly string[]): Promise<void> {
   return executor.runStatement(
     `UPDATE photos
-     SET isRestampQueued = 1, failureMessage = NULL, status = iif(status = 'failed', 'pending', status)
+     SET isRestampQueued = 1, failureMessage = NULL, renderAttemptCount = 0,
+       status = iif(status = 'failed', 'pending', status)
      WHERE id ${IN_JSON_LIST}`,
     [JSON.stringify(photoIds)],
   );

@@ -19,8 +19,8 @@ import { storeRender } from './stampStorage';
 
 const JPEG_QUALITIES: Record<PhotoQuality, number> = { high: 88, max: 96 };
 
-/** One unfinished render may be the user closing the app; a second indicates a crash. */
-const MAX_UNFINISHED_RENDERS = 2;
+/** After this many attempts a photo is rendered only on request, so it cannot crash every launch. */
+export const MAX_RENDER_ATTEMPTS = 3;
 
 async function readVerifiedOriginal({ files, hasher }: CoreServices, photo: Photo) {
   if (!(await recoverOriginal(files, photo))) {
@@ -46,9 +46,9 @@ async function renderOnce(
   waitForTurn: () => Promise<void>,
 ): Promise<Photo | null> {
   const { database, files, assets } = services;
-  if (queuedPhoto.unfinishedRenderCount >= MAX_UNFINISHED_RENDERS) {
+  if (queuedPhoto.renderAttemptCount >= MAX_RENDER_ATTEMPTS) {
     throw new UserFacingError(
-      'The app closed twice while stamping it. Close other apps and retry.',
+      'The app kept closing while stamping it. Close other apps and retry.',
     );
   }
 
@@ -59,12 +59,12 @@ async function renderOnce(
       ? await findNearestPlace(assets, queuedPhoto)
       : queuedPhoto.nearestPlace;
 
-  const photo = await updatePhoto(services, queuedPhoto.id, ({ unfinishedRenderCount }) => ({
+  const photo = await updatePhoto(services, queuedPhoto.id, ({ renderAttemptCount }) => ({
     originalSha256,
     originalByteCount: originalBytes.length,
     nearestPlace,
     cameraFileUri: null,
-    unfinishedRenderCount: unfinishedRenderCount + 1,
+    renderAttemptCount: renderAttemptCount + 1,
   }));
   if (!photo) {
     return null;
@@ -100,11 +100,10 @@ async function reportFailure(services: CoreServices, photoId: string, error: unk
   let subject = 'A photo';
   try {
     const photo = await updatePhoto(services, photoId, ({ stampedUri }) => ({
-      // After a failed re-stamp, the previous stamped files remain valid.
-      status: stampedUri ? 'complete' : 'failed',
       failureMessage,
       isRestampQueued: false,
-      unfinishedRenderCount: 0,
+      // After a failed re-stamp, the previous stamped files remain valid.
+      ...(stampedUri ? { status: 'complete', renderAttemptCount: 0 } : { status: 'failed' }),
     }));
     if (!photo) {
       return;

@@ -51,7 +51,7 @@ export async function storeRender(
         status: 'complete',
         failureMessage: null,
         isRestampQueued: hasTextChanged || hasStyleChanged,
-        unfinishedRenderCount: 0,
+        renderAttemptCount: 0,
       });
       return listStampedPaths(photo);
     },

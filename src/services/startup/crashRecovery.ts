@@ -1,6 +1,7 @@
 import { recoverOriginal } from '@/services/capture/originalRecovery';
 import { deletePhotos } from '@/services/photo/photoDeletion';
 import { updatePhoto } from '@/services/photo/photoUpdate';
+import { MAX_RENDER_ATTEMPTS } from '@/services/stamping/stampJob';
 import { deleteScheduledPaths, listScheduledPaths } from '@/services/storage/deletionSchedule';
 import { failInterruptedExportJobs } from '@/services/storage/exportJobRepository';
 import { requeueInterruptedLookups } from '@/services/storage/lookupQueries';
@@ -15,7 +16,7 @@ async function resumePhoto(services: AppServices, photo: Photo): Promise<void> {
     photo.originalSha256 !== null || (await recoverOriginal(services.files, photo));
   if (!hasPicture) {
     await deletePhotos(services, [photo.id]);
-  } else if (photo.cameraFileUri !== null) {
+  } else if (photo.status === 'failed' && photo.renderAttemptCount < MAX_RENDER_ATTEMPTS) {
     await updatePhoto(services, photo.id, () => ({ status: 'pending', failureMessage: null }));
   }
 }

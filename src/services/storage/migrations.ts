@@ -58,7 +58,7 @@ export const MIGRATIONS: readonly string[] = [
     failureMessage TEXT,
     cameraFileUri TEXT,
     isRestampQueued INTEGER NOT NULL,
-    unfinishedRenderCount INTEGER NOT NULL,
+    renderAttemptCount INTEGER NOT NULL,
     addressStatus TEXT NOT NULL,
     weatherStatus TEXT NOT NULL,
     isWeatherRequested INTEGER NOT NULL,

@@ -49,7 +49,7 @@ export const photoTable = defineTable<Photo>({
     failureMessage: 'plain',
     cameraFileUri: 'plain',
     isRestampQueued: 'boolean',
-    unfinishedRenderCount: 'plain',
+    renderAttemptCount: 'plain',
     addressStatus: 'plain',
     weatherStatus: 'plain',
     isWeatherRequested: 'boolean',

@@ -1,8 +1,8 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { extractText } from 'unpdf';
 
-import { createJpeg, measureStampDifference } from '../../support/images';
 import { AppDriver } from './appDriver';
+import { createJpeg, measureStampDifference } from '../../support/images';
 
 export const FIX = { lat: 40.446195, lon: -79.948862, accuracyM: 4, altitudeM: 281 };
 export const FIXED_TIME = new Date('2027-01-07T19:32:05Z');

@@ -132,7 +132,7 @@ async function listViolations({ app, storedOriginals }, { photoCounts, keepsOrig
   return Object.keys(invariants).filter((name) => !invariants[name]);
 }
 
-describe.each(['crash', 'error'])('the next launch after a %s at any write', (mode) => {
+describe.each(['crash', 'error'])('the next launch after an injected %s at any write', (mode) => {
   test.each(OPERATIONS)('of a $name finds the library whole', async (operation) => {
     const archiveBytes = await createForeignArchive();
     const { writeNames } = await runWithFault(operation, archiveBytes, null);

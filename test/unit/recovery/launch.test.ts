@@ -49,13 +49,13 @@ test('photos and logos still open after the storage directory has moved', async 
   });
 });
 
-test('a photo whose render crashed twice is not rendered at the next launch', async () => {
+test('a photo whose render crashed three times is not rendered at later launches', async () => {
   const app = await launchApp();
   const photo = await app.takePhoto();
   await updatePhoto(app.services, photo.id, () => ({
     status: 'pending',
     stampedUri: null,
-    unfinishedRenderCount: 2,
+    renderAttemptCount: 3,
   }));
 
   const secondLaunch = await app.relaunchApp();

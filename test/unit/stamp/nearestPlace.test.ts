@@ -4,7 +4,7 @@ import { findNearestPlace } from '@/services/places/nearestPlace';
 import { packPlaceIndex } from '@/services/places/placeIndex';
 import { computeDistanceM } from '@/utils/geo';
 
-import { nodeAssets } from '../../support/nodePlatform';
+import { nodeAssets } from '../../support/nodeAssets';
 
 const createAssets = (places) => ({ readAsset: async () => packPlaceIndex(places) });
 

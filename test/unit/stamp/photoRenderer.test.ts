@@ -13,7 +13,7 @@ import {
   readExif,
   readPixel,
 } from '../../support/images';
-import { nodeAssets } from '../../support/nodePlatform';
+import { nodeAssets } from '../../support/nodeAssets';
 
 const NAVY_OVER_WHITE = [78, 110, 126];
 

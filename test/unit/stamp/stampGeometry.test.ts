@@ -11,7 +11,7 @@ import { computeStampGeometry } from '@/services/stamp/stampGeometry';
 import { buildStampLines } from '@/services/stamp/stampLines';
 
 import { createStampContent, createStyle } from '../../support/fixtures';
-import { nodeAssets } from '../../support/nodePlatform';
+import { nodeAssets } from '../../support/nodeAssets';
 
 const TOLERANCE = 0.5;
 const LANDSCAPE_SIZE = { width: 4032, height: 3024 };
