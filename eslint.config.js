@@ -24,6 +24,28 @@ const entryZones = [
   },
 ];
 
+/** Chromium or Node has these, so a test would pass where Hermes throws or differs. */
+const GLOBALS_MISSING_ON_PHONES = [
+  'Blob',
+  'Buffer',
+  'crypto',
+  'document',
+  'Intl',
+  'localStorage',
+  'navigator',
+  'OffscreenCanvas',
+  'process',
+  'WebAssembly',
+  'window',
+  'Worker',
+];
+
+const PROPERTIES_UNSAFE_ON_PHONES = [
+  { property: 'toSorted', message: 'Hermes lacks it.' },
+  { property: 'MakeOffscreen', message: 'A GPU texture may be smaller than a photo.' },
+  { property: 'fromURI', message: 'On Android it never settles for a missing file.' },
+];
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.cache', 'android', 'ios', 'test-results']),
   expoConfig,
@@ -61,5 +83,14 @@ module.exports = defineConfig([
       '@typescript-eslint/switch-exhaustiveness-check': 'error',
     },
   },
-  { files: ['src/**'], rules: { 'no-console': 'error', 'no-nested-ternary': 'error' } },
+  {
+    files: ['index.ts', 'src/**'],
+    rules: {
+      'no-console': 'error',
+      'no-nested-ternary': 'error',
+      'import/no-nodejs-modules': 'error',
+      'no-restricted-globals': ['error', ...GLOBALS_MISSING_ON_PHONES],
+      'no-restricted-properties': ['error', ...PROPERTIES_UNSAFE_ON_PHONES],
+    },
+  },
 ]);

@@ -87,6 +87,8 @@ export const fileStorage: FileStorage = {
   importFile: async (temporaryUri, destinationPath) =>
     new File(temporaryUri).move(prepareDestination(destinationPath)),
 
+  hasTemporaryFile: async (temporaryUri) => new File(temporaryUri).exists,
+
   async deleteUnimportedFiles() {
     await Promise.all(NATIVE_TEMPORARY_DIRECTORIES.map((name) => deletePath(`cache/${name}`)));
   },

@@ -20,5 +20,6 @@ function watchSensor(
 export const motionAdapter: MotionAdapter = {
   // iOS reports the direction of gravity, and Android its opposite.
   watchUpVector: (onSample) => watchSensor(Accelerometer, Platform.OS === 'ios' ? -1 : 1, onSample),
+  getRotationThreshold: () => (Platform.OS === 'ios' ? 0.75 : 0.45),
   watchMagneticField: (onSample) => watchSensor(Magnetometer, 1, onSample),
 };

@@ -15,9 +15,11 @@ import { networkMonitor } from './network';
 import { printer } from './printer';
 import { unavailableLookups, unreachableStore } from './providers';
 import { shareSheet } from './shareSheet';
+import { getUtcOffsetMin } from './timeZone';
 
 export const phoneServices: PlatformServices = {
   openDatabase,
+  getUtcOffsetMin,
   files: fileStorage,
   assets: assetReader,
   hasher,

@@ -38,6 +38,10 @@ export const useCameraStore = create<CameraState>(() => ({
   sensors: null,
 }));
 
+export function useIsExposing(): boolean {
+  return useCameraStore(({ exposureCount }) => exposureCount > 0);
+}
+
 export function setCameraReady(isCameraReady: boolean): void {
   useCameraStore.setState({ isCameraReady });
 }

@@ -6,6 +6,8 @@ export const sharedStyles = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
   grow: { flexGrow: 1, flexShrink: 1 },
   shrink: { flexShrink: 1, minWidth: 0 },
+  /** A scroll view grows by default, which in Yoga also stretches a parent sized by its content. */
+  contentSized: { flexGrow: 0 },
   center: { alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   /** Wraps when large text leaves no room. */

@@ -44,6 +44,8 @@ export interface LocationAdapter {
 export interface MotionAdapter {
   /** In g, pointing away from the ground: upright portrait is (0, 1, 0). */
   watchUpVector(onSample: (up: Vector3) => void): Unsubscribe;
+  /** The gravity along a screen axis, in g, from which the camera turns the picture to it. */
+  getRotationThreshold(): number;
   /** In microtesla. */
   watchMagneticField(onSample: (field: Vector3) => void): Unsubscribe;
 }

@@ -20,6 +20,8 @@ import type {
 /** Everything that an entry point hands to the app. */
 export interface PlatformServices {
   openDatabase(): Promise<SqlConnection>;
+  /** The current offset of the phone's time zone, positive east of Greenwich. */
+  getUtcOffsetMin(): number;
   files: FileStorage;
   assets: AssetReader;
   hasher: Hasher;

@@ -4,9 +4,6 @@ import { parseISO } from 'date-fns/parseISO';
 
 import type { CaptureTime, DayRange } from '@/types/photo.types';
 
-/** No time zone changed its clocks on this day. */
-const DAY_WITHOUT_CLOCK_CHANGE = '2021-01-20';
-
 export function getCaptureTime(date: Date): CaptureTime {
   // Subtraction from zero avoids the -0 that negation gives in UTC.
   return { capturedAt: date.toISOString(), tzOffsetMin: 0 - date.getTimezoneOffset() };
@@ -57,12 +54,22 @@ export function formatDayRange({ startDay, endDay }: DayRange): string {
 
 /**
  * Formats in the photo's own time zone. `pattern` is an optional date followed by a time that
- * starts with the hour. The two are formatted apart, because date-fns works in the device's zone,
+ * starts with the hour. Only the date goes through date-fns, which works in the device's zone,
  * where the photo's time of day may fall into a daylight saving gap.
  */
 export function formatLocalTime(time: CaptureTime, pattern: string): string {
   const hourIndex = pattern.search(/h/i);
   const dayText = hourIndex > 0 ? formatDay(getLocalDay(time), pattern.slice(0, hourIndex)) : '';
-  const timeOfDay = parseISO(`${DAY_WITHOUT_CLOCK_CHANGE}T${getLocalTimeOfDay(time)}`);
-  return dayText + format(timeOfDay, pattern.slice(hourIndex));
+  const [hours, minutes, seconds] = getLocalTimeOfDay(time).split(':');
+  const tokenValues: Record<string, string | undefined> = {
+    HH: hours,
+    h: String(Number(hours) % 12 || 12),
+    mm: minutes,
+    ss: seconds,
+    a: Number(hours) < 12 ? 'AM' : 'PM',
+  };
+  return (
+    dayText +
+    pattern.slice(hourIndex).replace(/HH|h|mm|ss|a/g, (token) => tokenValues[token] ?? token)
+  );
 }

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
@@ -25,6 +26,7 @@ export function createNodeFileStorage(rootDirectory: string): FileStorage {
   return {
     deletePath,
     deleteUnimportedFiles: () => deletePath(NATIVE_TEMPORARY_DIRECTORY),
+    hasTemporaryFile: async (temporaryUri) => existsSync(fileURLToPath(temporaryUri)),
     getUri: (storagePath) => pathToFileURL(resolvePath(storagePath)).href,
     getByteCount: (storagePath) =>
       fs.stat(resolvePath(storagePath)).then(

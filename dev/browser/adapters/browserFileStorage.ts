@@ -133,6 +133,12 @@ export const browserFileStorage: FileStorage = {
     await directory?.removeEntry(getBaseName(path), { recursive: true }).catch(ignoreNotFound);
   },
 
+  hasTemporaryFile: (temporaryUri) =>
+    fetch(temporaryUri).then(
+      ({ ok }) => ok,
+      () => false,
+    ),
+
   // Temporary files are blob URLs, which do not outlive the page.
   async deleteUnimportedFiles() {},
 };

@@ -14,6 +14,8 @@ function startSampling(emitSample: (state: DevState) => void): Unsubscribe {
 }
 
 export const simulatedMotion: MotionAdapter = {
+  getRotationThreshold: () => 0.5,
+
   watchUpVector: (onSample) =>
     startSampling((state) => onSample(simulateSensors(getPose(state)).up)),
 

@@ -4,13 +4,18 @@ import { PORTRAIT_PHOTO_SIZE, swapDimensions } from '@/utils/geometry';
 
 import { simulateSensors } from '../../standIns/poseSimulation';
 import { fetchBlob } from '../adapters/httpFiles';
+import { simulatedMotion } from '../adapters/simulatedMotion';
 import { type DevState, getPose } from '../devState';
 import { renderScene } from './scene';
 
 let cachedPicture: { key: string; blob: Promise<Blob> } | undefined;
 
 export function getPictureRotation(state: DevState): DeviceRotation {
-  return computeRotation(simulateSensors({ ...getPose(state), pitchDeg: 0 }).up, 0);
+  return computeRotation(
+    simulateSensors({ ...getPose(state), pitchDeg: 0 }).up,
+    0,
+    simulatedMotion.getRotationThreshold(),
+  );
 }
 
 /** Identifies the picture that the stand-in camera sees. */

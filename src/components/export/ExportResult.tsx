@@ -37,7 +37,7 @@ export function ExportResult({
     >
       <ScrollView
         nestedScrollEnabled
-        style={styles.details}
+        style={[sharedStyles.contentSized, styles.details]}
         contentContainerStyle={sharedStyles.stack}
       >
         {remarkLines.map((line) => (

@@ -3,6 +3,7 @@ import { EmptyState } from '@/components/shared/EmptyState';
 import { PagedList } from '@/components/shared/PagedList';
 import { SearchField } from '@/components/shared/SearchField';
 import { useProjectSearch } from '@/hooks/project/useProjectSearch';
+import { sharedStyles } from '@/theme/sharedStyles';
 
 import { Dialog } from './Dialog';
 import type { PickerDialogProps } from './pickerDialog.types';
@@ -19,6 +20,7 @@ export function ProjectPickerDialog({ title, selectedId, onSelect, onClose }: Pi
       )}
       <PagedList
         query={query}
+        style={sharedStyles.contentSized}
         contentContainerStyle={null}
         ListEmptyComponent={<EmptyState icon="search-off" message="No project matches." />}
         renderItem={({ item: project }) => (

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import { ResumableZoom } from 'react-native-zoom-toolkit';
 
 import { OptionTiles, type TileOption } from '@/components/shared/OptionTiles';
@@ -19,6 +19,15 @@ const VERSION_OPTIONS: TileOption<Version>[] = [
 
 /** At the maximum zoom one picture pixel covers this many screen pixels. */
 const MAX_PIXEL_MAGNIFICATION = 2;
+
+/**
+ * On Android, `fill` decodes at full size up to the largest bitmap that the system can draw.
+ * `allowDownscaling={false}` would skip that limit and crash above about 26 MP.
+ */
+const FULL_RESOLUTION_PROPS = {
+  contentFit: 'fill',
+  allowDownscaling: Platform.OS === 'android',
+} as const;
 
 export function PhotoViewer({ photo }: { photo: Photo }) {
   const [version, setVersion] = useState<Version>('stamped');
@@ -40,9 +49,8 @@ export function PhotoViewer({ photo }: { photo: Photo }) {
             <StoredImage
               accessibilityLabel={stampedPath ? 'Stamped picture' : 'Original picture'}
               path={stampedPath ?? photo.originalUri}
-              allowDownscaling={false}
               cachePolicy="none"
-              contentFit="contain"
+              {...(photo.width > 0 ? FULL_RESOLUTION_PROPS : { contentFit: 'contain' })}
               style={imageSize}
             />
           </ResumableZoom>

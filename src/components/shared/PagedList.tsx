@@ -20,6 +20,7 @@ export function PagedList<Item extends { id: string }>({
           data={items}
           keyExtractor={(item) => item.id}
           onEndReached={query.loadMore}
+          initialNumToRender={7}
           windowSize={7}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={sharedStyles.list}

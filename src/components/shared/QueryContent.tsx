@@ -39,5 +39,5 @@ export function QueryContent<Data>({ query, children }: QueryContentProps<Data>)
 }
 
 const styles = StyleSheet.create({
-  spinner: { flexGrow: 1, padding: spacing.xxl },
+  spinner: { padding: spacing.xxl },
 });

@@ -17,7 +17,7 @@ export function Thumbnail({ path, size, fallbackIcon = 'image' }: ThumbnailProps
   return (
     <View aria-hidden style={[sharedStyles.center, styles.frame, { width: size, height: size }]}>
       {path ? (
-        <StoredImage path={path} style={StyleSheet.absoluteFill} />
+        <StoredImage enforceEarlyResizing path={path} style={StyleSheet.absoluteFill} />
       ) : (
         <Icon name={fallbackIcon} color={palette.sky} />
       )}

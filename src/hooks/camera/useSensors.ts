@@ -17,13 +17,15 @@ export function useSensors(isActive: boolean) {
   const services = useServices();
   const level = useSharedValue<Level | null>(null);
   const sessionRef = useRef<SensorSession>(null);
+  // Android's permission prompt restarts the session, so only a visit's first session may prompt.
+  const hasStartedRef = useRef(false);
 
   useEffect(() => {
     if (!isActive) {
       return undefined;
     }
     let hasPlayedHaptic = false;
-    const session = startSensorSession(services, (currentLevel) => {
+    function handleLevel(currentLevel: Level) {
       level.set(currentLevel);
       if (currentLevel.isLevel && !hasPlayedHaptic) {
         services.haptics.playLevelFeedback();
@@ -31,8 +33,14 @@ export function useSensors(isActive: boolean) {
       } else if (currentLevel.tiltDeg > HAPTIC_RESET_TILT_DEG) {
         hasPlayedHaptic = false;
       }
+    }
+
+    const session = startSensorSession(services, {
+      mayPromptForLocation: !hasStartedRef.current,
+      onLevel: handleLevel,
     });
     sessionRef.current = session;
+    hasStartedRef.current = true;
 
     const publishSnapshot = () => publishSensors(session.getSnapshot());
     const publishTimer = setInterval(publishSnapshot, PUBLISH_INTERVAL_MS);

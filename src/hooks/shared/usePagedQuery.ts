@@ -4,7 +4,7 @@ import type { SqlExecutor } from '@/types/database.types';
 
 import { type LiveQuery, useLiveQuery } from './useLiveQuery';
 
-const INITIAL_ROW_LIMIT = 40;
+const INITIAL_ROW_LIMIT = 24;
 
 export interface PagedQuery<Item> extends LiveQuery<Item[]> {
   loadMore: () => void;

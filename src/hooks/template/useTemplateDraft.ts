@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { useAction } from '@/hooks/shared/useAction';
@@ -29,10 +29,11 @@ export function useTemplateDraft(initialTemplate: TemplateRecord) {
     navigation.goBack();
   }
 
-  const controlProps: StyleControlProps = {
-    stampStyle: style,
-    onChange: (changes) => setStyle((currentStyle) => ({ ...currentStyle, ...changes })),
-  };
+  const handleChange = useCallback(
+    (changes: Partial<StampStyle>) => setStyle((currentStyle) => ({ ...currentStyle, ...changes })),
+    [],
+  );
+  const controlProps: StyleControlProps = { stampStyle: style, onChange: handleChange };
   return {
     name,
     setName,

@@ -1,10 +1,12 @@
 import {
+  BlendMode,
   FilterMode,
   type ImageFormat,
   MipmapMode,
   type SkCanvas,
   Skia,
   type SkImage,
+  type SkPaint,
   type SkSurface,
 } from '@shopify/react-native-skia';
 
@@ -50,11 +52,16 @@ export function createSurface({ width, height }: Size): SkSurface {
  * Mipmaps halve the image before it is sampled, which prevents aliasing. `drawImageRectOptions`
  * is unsuitable, because its strict source constraint disables them.
  */
-export function drawImageInRect(canvas: SkCanvas, image: SkImage, rect: Rect): void {
+export function drawImageInRect(
+  canvas: SkCanvas,
+  image: SkImage,
+  rect: Rect,
+  paint: SkPaint | null = null,
+): void {
   canvas.save();
   canvas.translate(rect.x, rect.y);
   canvas.scale(rect.width / image.width(), rect.height / image.height());
-  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest, null);
+  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest, paint);
   canvas.restore();
 }
 
@@ -65,10 +72,14 @@ export function downscaleImage(image: SkImage, maxLongSide: number): SkImage {
   const height = Math.max(1, Math.round(image.height() * scale));
 
   const surface = createSurface({ width, height });
+  const paint = Skia.Paint();
+  // The surface is empty, so blending with it would only cost time.
+  paint.setBlendMode(BlendMode.Src);
   try {
-    drawImageInRect(surface.getCanvas(), image, { x: 0, y: 0, width, height });
+    drawImageInRect(surface.getCanvas(), image, { x: 0, y: 0, width, height }, paint);
     return surface.makeImageSnapshot();
   } finally {
+    paint.dispose();
     surface.dispose();
   }
 }

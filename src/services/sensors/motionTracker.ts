@@ -26,7 +26,7 @@ export function startMotionTracker(motion: MotionAdapter, onLevel: (level: Level
     upAverage.addSample(sample);
     const up = getUnitUpVector();
     if (up) {
-      rotation = computeRotation(up, rotation);
+      rotation = computeRotation(up, rotation, motion.getRotationThreshold());
       onLevel(computeLevel(up));
     }
   });

@@ -10,7 +10,6 @@ const NEAR_VERTICAL_COSINE = Math.cos(convertToRadians(10));
 
 /** The rotation changes once one screen axis carries this much more of gravity than the other. */
 const ROTATION_HYSTERESIS = 0.2;
-const MIN_ROTATION_GRAVITY = 0.5;
 
 /** Outside this range the field is uncalibrated or dominated by nearby metal or a magnet. */
 const EARTH_FIELD_RANGE_MICROTESLA = { min: 20, max: 70 };
@@ -26,9 +25,13 @@ const PICTURE_TOP_DIRECTIONS: Record<DeviceRotation, Vector3> = {
 };
 
 /** A phone that is nearly flat or diagonal keeps `previousRotation`, as its camera does. */
-export function computeRotation(up: Vector3, previousRotation: DeviceRotation): DeviceRotation {
+export function computeRotation(
+  up: Vector3,
+  previousRotation: DeviceRotation,
+  minGravity: number,
+): DeviceRotation {
   const isDominant = (axis: number, otherAxis: number) =>
-    Math.abs(axis) >= Math.max(MIN_ROTATION_GRAVITY, Math.abs(otherAxis) + ROTATION_HYSTERESIS);
+    Math.abs(axis) >= Math.max(minGravity, Math.abs(otherAxis) + ROTATION_HYSTERESIS);
 
   if (isDominant(up.y, up.x)) {
     return up.y > 0 ? 0 : 180;

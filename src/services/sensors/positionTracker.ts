@@ -26,7 +26,7 @@ interface PositionState {
   isCompassCalibrated: boolean;
 }
 
-export function startPositionTracker(location: LocationAdapter) {
+export function startPositionTracker(location: LocationAdapter, options: { mayPrompt: boolean }) {
   let access: LocationAccess = 'undetermined';
   let searchStartMs = performance.now();
   let latestFix: TimedFix | null = null;
@@ -80,7 +80,9 @@ export function startPositionTracker(location: LocationAdapter) {
   async function checkAccess({ mayPrompt }: { mayPrompt: boolean }) {
     try {
       const currentAccess = await location.getAccess();
-      const shouldPrompt = mayPrompt && currentAccess === 'undetermined';
+      // An expired "only this time" grant reads as denied. After a final refusal no prompt appears.
+      const shouldPrompt =
+        mayPrompt && (currentAccess === 'undetermined' || currentAccess === 'denied');
       applyAccess(shouldPrompt ? await location.requestAccess() : currentAccess);
     } catch {
       // The status times out to "no-fix", and the next poll retries.
@@ -97,7 +99,7 @@ export function startPositionTracker(location: LocationAdapter) {
     return performance.now() - searchStartMs < SEARCH_TIMEOUT_MS ? 'searching' : 'no-fix';
   }
 
-  void checkAccess({ mayPrompt: true });
+  void checkAccess(options);
   const pollTimer = setInterval(() => checkAccess({ mayPrompt: false }), ACCESS_POLL_INTERVAL_MS);
 
   return {

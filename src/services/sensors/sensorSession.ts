@@ -2,7 +2,6 @@ import type { LocationStatus, Readings } from '@/types/photo.types';
 import type { DeviceRotation, GpsStatus, Level } from '@/types/sensor.types';
 import type { PlatformServices } from '@/types/services.types';
 import { normalizeBearing } from '@/utils/angles';
-import { getCaptureTime } from '@/utils/localTime';
 import { roundToDecimals } from '@/utils/quantities';
 
 import { startMotionTracker } from './motionTracker';
@@ -25,6 +24,12 @@ export interface SensorSnapshot {
   isCompassUnreliable: boolean;
 }
 
+interface SessionOptions {
+  mayPromptForLocation: boolean;
+  /** Called for every accelerometer sample. */
+  onLevel: (level: Level) => void;
+}
+
 export interface SensorSession {
   getSnapshot(): SensorSnapshot;
   stopSession(): void;
@@ -37,10 +42,10 @@ function roundReading(value: number | null | undefined, decimalCount: number): n
 
 /** A session starts with no readings, so nothing from an earlier site can reach a photo. */
 export function startSensorSession(
-  { location, motion }: Pick<PlatformServices, 'location' | 'motion'>,
-  onLevel: (level: Level) => void,
+  { location, motion, getUtcOffsetMin }: PlatformServices,
+  { mayPromptForLocation, onLevel }: SessionOptions,
 ): SensorSession {
-  const positionTracker = startPositionTracker(location);
+  const positionTracker = startPositionTracker(location, { mayPrompt: mayPromptForLocation });
   const motionTracker = startMotionTracker(motion, onLevel);
 
   return {
@@ -55,7 +60,8 @@ export function startSensorSession(
 
       return {
         readings: {
-          ...getCaptureTime(new Date()),
+          capturedAt: new Date().toISOString(),
+          tzOffsetMin: getUtcOffsetMin(),
           locationStatus: LOCATION_STATUSES[gpsStatus],
           lat: roundReading(freshFix?.lat, 8),
           lon: roundReading(freshFix?.lon, 8),

@@ -1,4 +1,4 @@
-import { ImageFormat, type SkImage } from '@shopify/react-native-skia';
+import { ImageFormat, type SkImage, type SkSurface } from '@shopify/react-native-skia';
 import { imageDimensionsFromData } from 'image-dimensions';
 
 import { MAX_PHOTO_PIXEL_COUNT } from '@/constants/limits';
@@ -44,27 +44,26 @@ function assertSupportedOriginal(originalBytes: Uint8Array): void {
   }
 }
 
-/** Disposes each full-size bitmap as early as possible, so that at most two exist at a time. */
+/** Disposes the original before the snapshot, so that at most two full-size bitmaps exist. */
 async function drawStampedImage(jpegBytes: Uint8Array, request: RenderRequest): Promise<SkImage> {
   const original = decodeImage(jpegBytes);
-  const size = getImageSize(original);
-  let surface;
-  try {
-    surface = createSurface(size);
-    surface.getCanvas().drawImage(original, 0, 0);
-  } finally {
-    original.dispose();
-  }
-
+  let surface: SkSurface | undefined;
   let logo: SkImage | null = null;
   try {
-    await request.waitForTurn();
-    logo = request.logoBytes && decodeImage(request.logoBytes);
-    drawStamp(surface.getCanvas(), size, { ...request, logo });
+    try {
+      const size = getImageSize(original);
+      surface = createSurface(size);
+      surface.getCanvas().drawImage(original, 0, 0);
+      await request.waitForTurn();
+      logo = request.logoBytes && decodeImage(request.logoBytes);
+      drawStamp(surface.getCanvas(), size, { ...request, logo });
+    } finally {
+      logo?.dispose();
+      original.dispose();
+    }
     return surface.makeImageSnapshot();
   } finally {
-    logo?.dispose();
-    surface.dispose();
+    surface?.dispose();
   }
 }
 

@@ -10,10 +10,16 @@ import { listUnfinishedPhotos } from '@/services/storage/photoRepository';
 import type { Photo } from '@/types/photo.types';
 import type { AppServices } from '@/types/services.types';
 
+async function hasCameraFile({ files }: AppServices, { cameraFileUri }: Photo): Promise<boolean> {
+  return cameraFileUri !== null && files.hasTemporaryFile(cameraFileUri);
+}
+
 async function resumePhoto(services: AppServices, photo: Photo): Promise<void> {
   // A recorded hash shows that the original reached storage; such a row is never dropped.
   const hasPicture =
-    photo.originalSha256 !== null || (await recoverOriginal(services.files, photo));
+    photo.originalSha256 !== null ||
+    (await recoverOriginal(services.files, photo)) ||
+    (await hasCameraFile(services, photo));
   if (!hasPicture) {
     await deletePhotos(services, [photo.id]);
   } else if (photo.status === 'failed' && photo.renderAttemptCount < MAX_RENDER_ATTEMPTS) {
@@ -36,7 +42,12 @@ export async function recoverFromPreviousRun(services: AppServices): Promise<voi
     for (const photo of unfinishedPhotos) {
       await resumePhoto(services, photo);
     }
-    await files.deleteUnimportedFiles();
+    const cameraFileFlags = await Promise.all(
+      unfinishedPhotos.map((photo) => hasCameraFile(services, photo)),
+    );
+    if (!cameraFileFlags.includes(true)) {
+      await files.deleteUnimportedFiles();
+    }
     await requeueInterruptedLookups(database);
     await failInterruptedExportJobs(database);
   } finally {

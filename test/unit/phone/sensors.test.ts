@@ -48,8 +48,8 @@ afterEach(() => session.stopSession());
 async function startSession(os = 'android') {
   jest.replaceProperty(Platform, 'OS', os);
   session = startSensorSession(
-    { location: locationAdapter, motion: motionAdapter },
-    () => undefined,
+    { location: locationAdapter, motion: motionAdapter, getUtcOffsetMin: () => 540 },
+    { mayPromptForLocation: true, onLevel: () => undefined },
   );
   await jest.advanceTimersByTimeAsync(0);
 }
@@ -253,6 +253,19 @@ describe('the position watch', () => {
     expect(Location.watchPositionAsync).not.toHaveBeenCalled();
   });
 
+  test('starts after an expired one-time permission is granted again', async () => {
+    Location.getForegroundPermissionsAsync.mockResolvedValue({
+      granted: false,
+      status: 'denied',
+      canAskAgain: true,
+    });
+    Location.requestForegroundPermissionsAsync.mockResolvedValue(GRANTED);
+
+    await startSession();
+
+    expect(Location.watchPositionAsync).toHaveBeenCalled();
+  });
+
   test('drops its fix when location services are switched off', async () => {
     await startSession();
     await emitFix();
@@ -282,6 +295,26 @@ describe('the position watch', () => {
       expect(session.getSnapshot().isLocationApproximate).toBe(true);
     },
   );
+});
+
+test.each([
+  ['android', 90],
+  ['ios', 0],
+])(
+  'turning sideways while aiming 50° down rotates as the %s camera does',
+  async (os, expectedRotation) => {
+    await startSession(os);
+
+    emitPose({ bearingDeg: 0, pitchDeg: -50, rollDeg: -90 });
+
+    expect(session.getSnapshot().rotation).toBe(expectedRotation);
+  },
+);
+
+test('the UTC offset comes from the platform, not from Date', async () => {
+  await startSession();
+
+  expect(getReadings().tzOffsetMin).toBe(540);
 });
 
 test('stopping the session removes all four subscriptions', async () => {

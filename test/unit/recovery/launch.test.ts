@@ -10,6 +10,7 @@ import { listProjectSummaries } from '@/services/storage/projectRepository';
 import { listTemplates } from '@/services/storage/templateRepository';
 
 import { createStyle } from '../../support/fixtures';
+import { createNodeFileStorage } from '../../support/nodeFileStorage';
 import { DATABASE_FILE_NAME, openNodeDatabase } from '../../support/nodePlatform';
 import { createRootDirectory, launchApp } from '../../support/testApp';
 
@@ -66,6 +67,22 @@ test('a photo whose render crashed three times is not rendered at later launches
     stampedUri: null,
   });
   expect(thirdLaunch.listFiles()).toContain(photo.originalUri);
+});
+
+test('a camera file that cannot be moved at one launch is kept for the next', async () => {
+  const rootDirectory = createRootDirectory();
+  const files = {
+    ...createNodeFileStorage(rootDirectory),
+    importFile: () => Promise.reject(new Error('ENOSPC')),
+  };
+  const firstLaunch = await launchApp({ rootDirectory, files });
+  await expect(firstLaunch.startCapture()).rejects.toThrow('ENOSPC');
+  await firstLaunch.stopApp();
+
+  const secondLaunch = await launchApp({ rootDirectory, files });
+  const thirdLaunch = await secondLaunch.relaunchApp();
+
+  expect(await thirdLaunch.listPhotos()).toMatchObject([{ status: 'complete' }]);
 });
 
 test('a later migration upgrades the schema and keeps the photos', async () => {

@@ -10,9 +10,11 @@ import { scaleVector } from '@/utils/vectors';
 
 import { simulateSensors } from '../../../dev/standIns/poseSimulation';
 
+const ROTATION_THRESHOLD = 0.5;
+
 function getBearing(pose) {
   const { up, magneticField } = simulateSensors(pose);
-  return computeMagneticBearing(up, magneticField, computeRotation(up, 0));
+  return computeMagneticBearing(up, magneticField, computeRotation(up, 0, ROTATION_THRESHOLD));
 }
 
 const getUpVector = (pitchDeg, rollDeg) => simulateSensors({ bearingDeg: 0, pitchDeg, rollDeg }).up;
@@ -64,14 +66,16 @@ describe('the rotation', () => {
     [180, 180],
     [90, 270],
   ])('at a roll of %i° is %i°', (rollDeg, expectedRotation) => {
-    expect(computeRotation(getUpVector(0, rollDeg), 180)).toBe(expectedRotation);
+    expect(computeRotation(getUpVector(0, rollDeg), 180, ROTATION_THRESHOLD)).toBe(
+      expectedRotation,
+    );
   });
 
   test.each([
     ['diagonal', 0, -45],
     ['flat', -88, 0],
   ])('is kept while the phone is %s', (_, pitchDeg, rollDeg) => {
-    expect(computeRotation(getUpVector(pitchDeg, rollDeg), 90)).toBe(90);
+    expect(computeRotation(getUpVector(pitchDeg, rollDeg), 90, ROTATION_THRESHOLD)).toBe(90);
   });
 });
 

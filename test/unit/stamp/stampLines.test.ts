@@ -86,6 +86,20 @@ test.each([
   expect(getFieldText(key, content, { units: 'imperial' })).toBe(expectedText);
 });
 
+test.each([
+  ['2027-01-07T00:05:09.000Z', 'Jan 7, 2027 12:05:09 AM +00:00'],
+  ['2027-01-07T12:05:09.000Z', 'Jan 7, 2027 12:05:09 PM +00:00'],
+  ['2027-01-07T13:05:09.000Z', 'Jan 7, 2027 1:05:09 PM +00:00'],
+])('in a 12-hour format %s reads %s', (capturedAt, expectedText) => {
+  expect(
+    getFieldText(
+      'datetime',
+      { capturedAt, tzOffsetMin: 0 },
+      { dateFormat: 'MMM d, yyyy h:mm:ss a' },
+    ),
+  ).toBe(expectedText);
+});
+
 test('the nearest place is not drawn beside an address', () => {
   expect(
     getFieldText('nearestPlace', { nearestPlace: FAYETTEVILLE, address: 'Pier 3' }),

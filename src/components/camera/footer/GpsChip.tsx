@@ -4,6 +4,8 @@ import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '@/components/shared/AppText';
 import type { IconName } from '@/components/shared/Icon';
 import { StatusChip } from '@/components/shared/StatusChip';
+import { Touchable } from '@/components/shared/Touchable';
+import { useServices } from '@/contexts/ServicesContext';
 import type { SensorSnapshot } from '@/services/sensors/sensorSession';
 import { useCameraStore } from '@/stores/cameraStore';
 import { COMPACT_FONT_SCALE, palette } from '@/theme/theme';
@@ -35,8 +37,11 @@ function describeGps(
 
 export function GpsChip({ units }: { units: UnitSystem }) {
   const chip = useCameraStore(useShallow(({ sensors }) => describeGps(sensors, units)));
-  return (
-    <View accessible role="group" aria-label={`GPS: ${chip.text}`} style={styles.container}>
+  const isLocationOff = useCameraStore(({ sensors }) => sensors?.gpsStatus === 'off');
+  const { lifecycle } = useServices();
+
+  const content = (
+    <>
       <AppText
         variant="chip"
         color={palette.secondaryOnLight}
@@ -44,7 +49,20 @@ export function GpsChip({ units }: { units: UnitSystem }) {
       >
         GPS
       </AppText>
-      <StatusChip variant="figure" {...chip} />
+      <StatusChip variant={isLocationOff ? 'chip' : 'figure'} {...chip} />
+    </>
+  );
+  return isLocationOff ? (
+    <Touchable
+      aria-label="Location off: open settings"
+      onPress={() => lifecycle.openSystemSettings()}
+      style={styles.container}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible role="group" aria-label={`GPS: ${chip.text}`} style={styles.container}>
+      {content}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { Thumbnail } from '@/components/shared/Thumbnail';
 import { Touchable } from '@/components/shared/Touchable';
 import { useStackNavigation } from '@/hooks/shared/useStackNavigation';
-import { useCameraStore } from '@/stores/cameraStore';
+import { useIsExposing } from '@/stores/cameraStore';
 import { sizes } from '@/theme/theme';
 import type { PhotoSummary } from '@/types/photo.types';
 
@@ -14,7 +14,7 @@ const STATUS_ICONS = {
 export function LastPhotoButton({ photo }: { photo: PhotoSummary | undefined }) {
   const navigation = useStackNavigation();
   // Leaving the screen unmounts the camera, which would lose the picture being taken.
-  const isExposing = useCameraStore((state) => state.exposureCount > 0);
+  const isExposing = useIsExposing();
   return (
     <Touchable
       aria-label="Last photo"

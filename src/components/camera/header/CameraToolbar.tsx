@@ -6,7 +6,13 @@ import { IconButton } from '@/components/shared/IconButton';
 import { useLeaveGuard } from '@/hooks/shared/useLeaveGuard';
 import { useStackNavigation } from '@/hooks/shared/useStackNavigation';
 import { waitUntilCameraIdle } from '@/services/capture/shutter';
-import { cycleFlashMode, cycleGridMode, toggleTorch, useCameraStore } from '@/stores/cameraStore';
+import {
+  cycleFlashMode,
+  cycleGridMode,
+  toggleTorch,
+  useCameraStore,
+  useIsExposing,
+} from '@/stores/cameraStore';
 import { palette, radii, spacing } from '@/theme/theme';
 import type { GridMode } from '@/types/camera.types';
 
@@ -28,7 +34,7 @@ export function CameraToolbar({ projectId }: { projectId: string }) {
   const gridMode = useCameraStore((state) => state.gridMode);
   const isTorchOn = useCameraStore((state) => state.isTorchOn);
   const hasNote = useCameraStore((state) => state.note !== '');
-  const isExposing = useCameraStore((state) => state.exposureCount > 0);
+  const isExposing = useIsExposing();
   const [isNoteOpen, setIsNoteOpen] = useState(false);
 
   // Unmounting the camera during an exposure would lose the picture, so leaving waits for it.

@@ -5,7 +5,7 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import type { CaptureSetup } from '@/hooks/camera/useCaptureSetup';
 import { useMeasuredSize } from '@/hooks/shared/useMeasuredSize';
-import { changeZoom } from '@/stores/cameraStore';
+import { changeZoom, useIsExposing } from '@/stores/cameraStore';
 import { sharedStyles } from '@/theme/sharedStyles';
 import { palette } from '@/theme/theme';
 import type { CameraHandle } from '@/types/camera.types';
@@ -34,6 +34,8 @@ interface ViewfinderProps {
 
 export function Viewfinder({ setup, isActive, cameraRef, level }: ViewfinderProps) {
   const { size: regionSize, handleLayout } = useMeasuredSize();
+  // Unmounting cancels a picture that is still being written, such as when the phone is locked.
+  const isExposing = useIsExposing();
   // iOS crops the photo to the preview's shape, so the frame is exactly 3:4 on any screen.
   const frameSize = regionSize && fitSize(PORTRAIT_PHOTO_SIZE, regionSize);
   return (
@@ -43,7 +45,7 @@ export function Viewfinder({ setup, isActive, cameraRef, level }: ViewfinderProp
         onLayout={handleLayout}
         style={[sharedStyles.center, styles.region]}
       >
-        {frameSize && isActive && (
+        {frameSize && (isActive || isExposing) && (
           <View style={[styles.frame, frameSize]}>
             <CameraFeed cameraRef={cameraRef} />
             <UprightOverlay setup={setup} frameSize={frameSize} />

@@ -17,7 +17,7 @@ export function PhotoPreview({ photo }: { photo: Photo }) {
   const navigation = useStackNavigation();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   const { width, height } = getDisplaySize(photo);
-  const size = { aspectRatio: width / height, maxWidth: (maxHeight * width) / height };
+  const size = { aspectRatio: width / height, maxHeight, maxWidth: (maxHeight * width) / height };
 
   return (
     <Touchable

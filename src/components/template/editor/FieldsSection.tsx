@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
@@ -6,12 +7,20 @@ import { Section } from '@/components/shared/Section';
 import type { StyleControlProps } from '@/hooks/template/useTemplateDraft';
 import { sortFields } from '@/services/stamp/stampLines';
 import { moveField } from '@/services/template/templateValues';
-import type { StampFieldKey } from '@/types/template.types';
+import type { StampField, StampFieldKey } from '@/types/template.types';
 
 import { type FieldDrag, FieldRow } from './FieldRow';
 
-export function FieldsSection({ stampStyle, onChange }: StyleControlProps) {
-  const fields = sortFields(stampStyle.fields);
+interface FieldsSectionProps extends Pick<StyleControlProps, 'onChange'> {
+  stampFields: StampField[];
+}
+
+/** Memoized, because each row rebuilds a gesture and a slider renders the editor on every step. */
+export const FieldsSection = memo(function FieldsSection({
+  stampFields,
+  onChange,
+}: FieldsSectionProps) {
+  const fields = sortFields(stampFields);
   const drag = useSharedValue<FieldDrag | null>(null);
 
   function setFieldVisible(key: StampFieldKey, visible: boolean) {
@@ -46,4 +55,4 @@ export function FieldsSection({ stampStyle, onChange }: StyleControlProps) {
       </View>
     </Section>
   );
-}
+});

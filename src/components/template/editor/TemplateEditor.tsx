@@ -48,7 +48,7 @@ export function TemplateEditor({
           onSelect={(layout) => onChange({ layout })}
         />
         <LogoSection {...controlProps} />
-        <FieldsSection {...controlProps} />
+        <FieldsSection stampFields={stampStyle.fields} onChange={onChange} />
         <CustomTextSection {...controlProps} />
         <AppearanceSection {...controlProps} />
         <FormatsSection {...controlProps} />

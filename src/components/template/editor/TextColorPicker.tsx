@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   selectedSwatch: { borderColor: palette.sky },
-  color: { flex: 1, borderRadius: radii.chip },
+  color: { height: 36, borderRadius: radii.chip },
 });
