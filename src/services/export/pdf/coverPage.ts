@@ -10,6 +10,7 @@ import { normalizeLine } from '@/utils/text';
 import { renderDetailTable, renderImageFrame, type ReportPage } from './reportPage';
 
 const MAX_DESCRIPTION_PARAGRAPH_COUNT = 8;
+const LONG_TITLE_LENGTH = 50;
 const MAX_SKIPPED_TEXT_LENGTH = 160;
 
 function formatDateSpan(photos: Photo[]): string {
@@ -40,7 +41,7 @@ export function createCoverPage(context: PartContext, logoPath: StoragePath | nu
       : project.description;
 
   return {
-    className: 'cover',
+    className: options.title.length > LONG_TITLE_LENGTH ? 'cover long-title' : 'cover',
     imagePaths: logoPath ? [logoPath] : [],
     photoCount: 0,
     renderBody: (images) => markup`

@@ -46,7 +46,8 @@ th { width: 9.5em; padding-right: 0.6em; color: ${palette.secondaryOnLight}; fon
 .cover .band { flex: none; padding: 3em; border-bottom: 0.5em solid ${palette.orange};
   background: ${palette.navy}; color: ${palette.white}; }
 .cover h1 { font-size: 2.8em; line-height: 1.2; }
-.cover .band p { margin-top: 0.4em; color: ${palette.sky}; font-size: 1.8em; }
+.long-title h1 { font-size: 1.9em; }
+.cover .band p { margin-top: 0.4em; color: ${palette.sky}; font-size: 1.6em; }
 .cover table, .cover .text { font-size: 1.2em; }
 .cover th, .cover td { padding-block: 0.5em; }
 .plan svg { flex: 0 1 auto; width: 100%; }
