@@ -4,7 +4,6 @@ import { filePicker } from '@/phone/filePicker';
 import { hasher } from '@/phone/hasher';
 import { unavailableLookups, unreachableStore } from '@/phone/providers';
 import type { PlatformServices } from '@/types/services.types';
-import { getCaptureTime } from '@/utils/localTime';
 import { Asset } from 'expo-asset';
 
 import { createLookupStandIn } from '../../test/standIns/lookupStandIn';
@@ -41,7 +40,7 @@ const usesShippedProviders = new URLSearchParams(window.location.search).has('sh
 export const browserServices: PlatformServices = {
   ...(usesShippedProviders ? shippedProviders : standInProviders),
   openDatabase,
-  getUtcOffsetMin: () => getCaptureTime(new Date()).tzOffsetMin,
+  getUtcOffsetMin: () => -new Date().getTimezoneOffset(),
   hasher,
   filePicker,
   files: browserFileStorage,

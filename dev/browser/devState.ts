@@ -32,7 +32,7 @@ export const DEFAULT_FIX: SimulatedFix = {
   accuracyM: 4,
   altitudeM: 281,
 };
-export const DEFAULT_POSE: Pose = { bearingDeg: 47, pitchDeg: 0, rollDeg: 0.4 };
+const DEFAULT_POSE: Pose = { bearingDeg: 47, pitchDeg: 0, rollDeg: 0.4 };
 
 const STORAGE_KEY = 'dev-state';
 

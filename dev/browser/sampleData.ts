@@ -6,7 +6,6 @@ import { buildProject, projectTable } from '@/services/storage/projectRepository
 import { readSettings } from '@/services/storage/settingsRepository';
 import type { Readings } from '@/types/photo.types';
 import type { AppServices } from '@/types/services.types';
-import { getCaptureTime } from '@/utils/localTime';
 import { createUniqueName } from '@/utils/text';
 
 import { browserServices } from './browserServices';
@@ -32,7 +31,8 @@ const MINUTES_BETWEEN_PHOTOS = 7;
 function createSampleReadings(index: number): Readings {
   const minutesAgo = (SAMPLE_NOTES.length - index) * MINUTES_BETWEEN_PHOTOS;
   return {
-    ...getCaptureTime(new Date(Date.now() - minutesAgo * 60_000)),
+    capturedAt: new Date(Date.now() - minutesAgo * 60_000).toISOString(),
+    tzOffsetMin: browserServices.getUtcOffsetMin(),
     locationStatus: 'ok',
     lat: Number((DEFAULT_FIX.lat + index * 0.00014 + (index % 2) * 0.0001).toFixed(6)),
     lon: Number((DEFAULT_FIX.lon + index * 0.00021).toFixed(6)),

@@ -4,12 +4,12 @@ import { Page } from '@/components/shared/Page';
 import { QueryContent } from '@/components/shared/QueryContent';
 import { useCameraPermission } from '@/hooks/camera/useCameraPermission';
 import { useCaptureSetup } from '@/hooks/camera/useCaptureSetup';
-import { useIsInFront } from '@/hooks/camera/useIsInFront';
+import { useIsScreenActive } from '@/hooks/camera/useIsScreenActive';
 import type { ScreenProps } from '@/types/navigation.types';
 
 export function CameraScreen({ route }: ScreenProps<'Camera'>) {
-  const isInFront = useIsInFront();
-  const permission = useCameraPermission(isInFront);
+  const isScreenActive = useIsScreenActive();
+  const permission = useCameraPermission(isScreenActive);
   const { query, target, selectProject } = useCaptureSetup(route.params);
 
   if (permission === 'denied' || !query.data) {
@@ -23,7 +23,7 @@ export function CameraScreen({ route }: ScreenProps<'Camera'>) {
     <CameraWorkspace
       setup={query.data}
       target={target}
-      isActive={isInFront && permission === 'granted'}
+      isActive={isScreenActive && permission === 'granted'}
       onSelectProject={selectProject}
     />
   );

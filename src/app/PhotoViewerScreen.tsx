@@ -8,7 +8,9 @@ export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>) {
   const query = usePhotoDetail(route.params.photoId);
   return (
     <Page title="Full size">
-      <QueryContent query={query}>{({ photo }) => <PhotoViewer photo={photo} />}</QueryContent>
+      <QueryContent query={query}>
+        {(detail) => detail && <PhotoViewer photo={detail.photo} />}
+      </QueryContent>
     </Page>
   );
 }

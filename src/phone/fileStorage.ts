@@ -1,6 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { FileStorage, SequentialWriter, StoragePath } from '@/types/file.types';
+import { getBaseName } from '@/utils/fileNames';
 
 /** Where expo-camera, expo-print and the two pickers put their output, under the cache. */
 const NATIVE_TEMPORARY_DIRECTORIES = ['Camera', 'Print', 'DocumentPicker', 'ImagePicker'];
@@ -87,7 +88,7 @@ export const fileStorage: FileStorage = {
   importFile: async (temporaryUri, destinationPath) =>
     new File(temporaryUri).move(prepareDestination(destinationPath)),
 
-  hasTemporaryFile: async (temporaryUri) => new File(temporaryUri).exists,
+  getCameraFilePath: (temporaryUri) => `cache/Camera/${getBaseName(temporaryUri)}`,
 
   async deleteUnimportedFiles() {
     await Promise.all(NATIVE_TEMPORARY_DIRECTORIES.map((name) => deletePath(`cache/${name}`)));

@@ -7,6 +7,7 @@ async function rejectAsUnavailable(): Promise<never> {
 }
 
 export const unavailableLookups: LookupProvider = {
+  isAlwaysUnavailable: true,
   lookupAddress: rejectAsUnavailable,
   lookupWeather: rejectAsUnavailable,
 };

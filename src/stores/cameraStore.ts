@@ -27,10 +27,10 @@ const NEXT_GRID_MODES: Record<GridMode, GridMode> = {
 };
 
 /** The state that lasts only until Camera is closed. */
-const INITIAL_VISIT_STATE = { isTorchOn: false, zoom: 0, note: '', templateId: null };
+const INITIAL_SESSION_STATE = { isTorchOn: false, zoom: 0, note: '', templateId: null };
 
 export const useCameraStore = create<CameraState>(() => ({
-  ...INITIAL_VISIT_STATE,
+  ...INITIAL_SESSION_STATE,
   flashMode: 'off',
   gridMode: 'off',
   isCameraReady: false,
@@ -80,6 +80,9 @@ export function publishSensors(sensors: SensorSnapshot | null): void {
   useCameraStore.setState({ sensors });
 }
 
-export function resetCameraVisit(): void {
-  useCameraStore.setState(INITIAL_VISIT_STATE);
+/** Returns a function that restores the previous state, since a retake opens a second Camera. */
+export function startCameraSession(): () => void {
+  const { isTorchOn, zoom, note, templateId } = useCameraStore.getState();
+  useCameraStore.setState(INITIAL_SESSION_STATE);
+  return () => useCameraStore.setState({ isTorchOn, zoom, note, templateId });
 }

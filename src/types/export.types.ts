@@ -1,7 +1,7 @@
 import type { StoragePath } from './file.types';
 
 export type ExportFormat = 'zip' | 'pdf' | 'csv' | 'kml' | 'kmz' | 'geojson' | 'archive';
-export type ExportState = 'building' | 'done' | 'failed';
+type ExportState = 'building' | 'done' | 'failed';
 
 export interface ExportOptions {
   title: string;

@@ -39,7 +39,8 @@ export interface FileStorage {
    * `destinationPath` is complete or absent, never partial.
    */
   importFile(temporaryUri: string, destinationPath: StoragePath): Promise<void>;
-  hasTemporaryFile(temporaryUri: string): Promise<boolean>;
+  /** The inverse of `getUri` for a file that the camera wrote. */
+  getCameraFilePath(temporaryUri: string): StoragePath;
   /** Deletes a file, or a directory recursively. A missing path is not an error. */
   deletePath(path: StoragePath): Promise<void>;
   /** Deletes the temporary files of the camera, printer and pickers that were never imported. */

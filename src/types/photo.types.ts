@@ -1,4 +1,5 @@
 import type { StoragePath } from './file.types';
+import type { PhotoQuality } from './settings.types';
 import type { StampStyle } from './template.types';
 
 export interface CaptureTime {
@@ -53,10 +54,10 @@ export interface PhotoAnnotations {
 }
 
 export type PhotoStatus = 'pending' | 'complete' | 'failed';
-export type LookupStatus = 'ok' | 'pending' | 'unavailable';
+type LookupStatus = 'ok' | 'pending' | 'unavailable';
 
 /** The output of a stamp render. The paths are null until the first render succeeds. */
-export interface StampedFiles {
+interface StampedFiles {
   stampedUri: StoragePath | null;
   /** The stamped picture at 1600 px on its long side. */
   previewUri: StoragePath | null;
@@ -71,12 +72,12 @@ export interface StampedFiles {
 }
 
 /** Persistent state of the stamp and lookup queues. */
-export interface PhotoQueueState {
+interface PhotoQueueState {
   status: PhotoStatus;
   /** User-facing cause of the last failed save or render. */
   failureMessage: string | null;
   /** The camera's temporary file, recorded only when moving it into storage failed. */
-  cameraFileUri: string | null;
+  cameraFilePath: StoragePath | null;
   isRestampQueued: boolean;
   /** Renders started since the last success or manual retry. It limits a crash loop. */
   renderAttemptCount: number;
@@ -97,6 +98,8 @@ export interface Photo extends Readings, PhotoAnnotations, StampedFiles, PhotoQu
   originalSha256: string | null;
   templateId: string;
   templateSnapshot: StampStyle;
+  /** The setting at capture, so that a later re-stamp cannot lower it. */
+  quality: PhotoQuality;
   /** The earlier photo that this one repeats. It may have been deleted, or not be restored yet. */
   retakeOfPhotoId: string | null;
 }

@@ -7,6 +7,8 @@ export interface Weather {
 
 /** Each lookup rejects when no answer is available. The caller applies the timeout. */
 export interface LookupProvider {
+  /** Set by the shipped provider, so that no screen offers a retry that cannot succeed. */
+  isAlwaysUnavailable?: boolean;
   lookupAddress(lat: number, lon: number): Promise<string>;
   lookupWeather(lat: number, lon: number, at: Date): Promise<Weather>;
 }

@@ -51,8 +51,11 @@ export type StorageServices = Pick<CoreServices, 'database' | 'files' | 'events'
 
 /** Renders stamps one photo at a time. */
 export interface StampQueue {
-  /** Queues a render, which starts only after `prerequisite` has settled. */
-  enqueuePhoto(photoId: string, prerequisite?: Promise<unknown>): void;
+  enqueuePhoto(photoId: string): void;
+  /** Queues a new photo, ahead of other renders, once `lookups` has settled. */
+  enqueueCapture(photoId: string, lookups: Promise<unknown>): void;
+  /** Runs `work` while no render runs. */
+  runWhilePaused<Result>(work: () => Promise<Result>): Promise<Result>;
   /** Delays rendering briefly, because encoding blocks the thread that the shutter needs. */
   deferRendering(): void;
   /** Resolves once none of `photoIds` is queued or rendering. */

@@ -17,7 +17,7 @@ export function shiftDay(day: string, duration: { days?: number; months?: number
   return convertToDay(add(parseISO(day), duration));
 }
 
-export function getMonthRange(day: string): DayRange {
+function getMonthRange(day: string): DayRange {
   return { startDay: `${day.slice(0, 7)}-01`, endDay: convertToDay(endOfMonth(parseISO(day))) };
 }
 

@@ -4,11 +4,6 @@ import { parseISO } from 'date-fns/parseISO';
 
 import type { CaptureTime, DayRange } from '@/types/photo.types';
 
-export function getCaptureTime(date: Date): CaptureTime {
-  // Subtraction from zero avoids the -0 that negation gives in UTC.
-  return { capturedAt: date.toISOString(), tzOffsetMin: 0 - date.getTimezoneOffset() };
-}
-
 /** Returns a date whose UTC fields are the photo's local time. */
 export function shiftToLocalTime({ capturedAt, tzOffsetMin }: CaptureTime): Date {
   return addMinutes(capturedAt, tzOffsetMin);
@@ -27,13 +22,13 @@ export function getLocalDay(time: CaptureTime): string {
 }
 
 /** The `HH:mm:ss` time of day in the photo's own time zone. */
-export function getLocalTimeOfDay(time: CaptureTime): string {
+function getLocalTimeOfDay(time: CaptureTime): string {
   return shiftToLocalTime(time).toISOString().slice(11, 19);
 }
 
-/** The current `yyyy-MM-dd` day in the device's time zone. */
-export function getToday(): string {
-  return getLocalDay(getCaptureTime(new Date()));
+/** The current `yyyy-MM-dd` day at the given UTC offset. */
+export function getToday(tzOffsetMin: number): string {
+  return getLocalDay({ capturedAt: new Date().toISOString(), tzOffsetMin });
 }
 
 /** For example `2027-01-08T08:30:00+09:00`. */

@@ -6,41 +6,47 @@ import { test } from './support/fixtures';
 const LONGEST_NAME =
   'Wasserstraßen- und Schifffahrtsamt Mittellandkanal, Brückenhauptprüfung Nummer 12';
 
-/** Each step continues from the previous one, and `landmark` is a text that shows its result. */
-const TOUR = [
-  { landmark: 'No projects yet.', openScreen: async () => undefined },
-  { landmark: 'Enter a name', openScreen: (app) => tapButtons(app, 'New project', 'Save') },
+/** Each step continues from the previous one, and `expectedText` is a text that shows its result. */
+const SCREEN_STEPS = [
+  { expectedText: 'No projects yet.', openScreen: async () => undefined },
+  { expectedText: 'Enter a name', openScreen: (app) => tapButtons(app, 'New project', 'Save') },
   {
-    landmark: 'No photos in this project.',
+    expectedText: 'No photos in this project.',
     openScreen: (app) =>
       app.fillField('Name', LONGEST_NAME.slice(0, 80)).then(() => app.tapButton('Save')),
   },
-  { landmark: /^2 photos$/, openScreen: (app) => app.takePhotos({}, {}) },
-  { landmark: '±4 m', openScreen: (app) => tapButtons(app, 'Open camera') },
-  { landmark: 'Label the next photos', openScreen: (app) => tapButtons(app, 'Add note') },
-  { landmark: 'Unsorted', openScreen: (app) => tapButtons(app, 'Cancel', /^Project:/) },
-  { landmark: 'Choose dates', openScreen: (app) => tapButtons(app, 'Cancel', 'Back', 'Dates') },
-  { landmark: '1 selected', openScreen: (app) => tapButtons(app, 'Cancel', 'Select', /^Photo 1/) },
-  { landmark: 'SHA-256', openScreen: (app) => tapButtons(app, 'Done', /^Photo 1/) },
-  { landmark: 'Full size', openScreen: (app) => tapButtons(app, 'View full size') },
+  { expectedText: /^2 photos$/, openScreen: (app) => app.takePhotos({}, {}) },
+  { expectedText: '±4 m', openScreen: (app) => tapButtons(app, 'Open camera') },
+  { expectedText: 'Label the next photos', openScreen: (app) => tapButtons(app, 'Add note') },
+  { expectedText: 'Unsorted', openScreen: (app) => tapButtons(app, 'Cancel', /^Project:/) },
+  { expectedText: 'Choose dates', openScreen: (app) => tapButtons(app, 'Cancel', 'Back', 'Dates') },
   {
-    landmark: 'Ready: 2 photos',
+    expectedText: '1 selected',
+    openScreen: (app) => tapButtons(app, 'Cancel', 'Select', /^Photo 1/),
+  },
+  { expectedText: 'SHA-256', openScreen: (app) => tapButtons(app, 'Done', /^Photo 1/) },
+  { expectedText: 'Full size', openScreen: (app) => tapButtons(app, 'View full size') },
+  {
+    expectedText: 'Ready: 2 photos',
     openScreen: (app) => tapButtons(app, 'Back', 'Back', 'Export', 'Create and share'),
   },
   {
-    landmark: 'Delete this project?',
+    expectedText: 'Delete this project?',
     openScreen: (app) => tapButtons(app, 'Back', 'Edit project', 'Delete project'),
   },
-  { landmark: '2 photos · Last', openScreen: (app) => tapButtons(app, 'Cancel', 'Back', 'Back') },
-  { landmark: 'Photo 2 ·', openScreen: (app) => app.openTab('History') },
-  { landmark: 'PDF · 2 photos', openScreen: (app) => app.chooseOption('Exports') },
-  { landmark: 'Bottom bar', openScreen: (app) => app.openTab('Templates') },
-  { landmark: 'Edit template', openScreen: (app) => tapButtons(app, /^Standard/) },
   {
-    landmark: 'Storage and backup',
+    expectedText: '2 photos · Last',
+    openScreen: (app) => tapButtons(app, 'Cancel', 'Back', 'Back'),
+  },
+  { expectedText: 'Photo 2 ·', openScreen: (app) => app.openTab('History') },
+  { expectedText: 'PDF · 2 photos', openScreen: (app) => app.chooseOption('Exports') },
+  { expectedText: 'Bottom bar', openScreen: (app) => app.openTab('Templates') },
+  { expectedText: 'Edit template', openScreen: (app) => tapButtons(app, /^Standard/) },
+  {
+    expectedText: 'Storage and backup',
     openScreen: (app) => app.tapButton('Back').then(() => app.openTab('Settings')),
   },
-  { landmark: 'GeoNames', openScreen: (app) => tapButtons(app, /^About/) },
+  { expectedText: 'GeoNames', openScreen: (app) => tapButtons(app, /^About/) },
 ];
 
 async function tapButtons(app, ...names) {
@@ -50,7 +56,7 @@ async function tapButtons(app, ...names) {
 }
 
 /** Lists the visible controls that are smaller than 48 points or extend past the screen's side. */
-function listMisfitControls() {
+function listInvalidTouchTargets() {
   const selector =
     'button, input, textarea, [role=radio], [role=switch], [role=tab], [role=slider]';
   return [...document.querySelectorAll(selector)]
@@ -72,16 +78,18 @@ for (const viewport of [
   }) => {
     await page.setViewportSize(viewport);
 
-    for (const { landmark, openScreen } of TOUR) {
+    for (const { expectedText, openScreen } of SCREEN_STEPS) {
       await openScreen(app);
-      await expect(app.getText(landmark)).toBeVisible();
+      await expect(app.getText(expectedText)).toBeVisible();
 
       const { violations } = await new AxeBuilder({ page }).analyze();
       const seriousViolations = violations
         .filter(({ impact }) => impact === 'serious' || impact === 'critical')
         .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
-      expect.soft(seriousViolations, `axe at "${landmark}"`).toEqual([]);
-      expect.soft(await page.evaluate(listMisfitControls), `targets at "${landmark}"`).toEqual([]);
+      expect.soft(seriousViolations, `axe at "${expectedText}"`).toEqual([]);
+      expect
+        .soft(await page.evaluate(listInvalidTouchTargets), `targets at "${expectedText}"`)
+        .toEqual([]);
     }
   });
 }

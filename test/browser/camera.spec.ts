@@ -160,7 +160,10 @@ test('the floating button opens the project that was last picked', async ({ app 
   await expect(app.getButton('Project: Bridge 12')).toBeVisible();
 });
 
-test('Camera shows no banner', async ({ app }) => {
+test('the banner of Project Detail does not follow into Camera', async ({ app }) => {
+  await app.tapButton(/^Unsorted/);
+  await expect(app.getText('No photos in this project.')).toBeVisible();
+  await expect(app.getText('Advertisement')).toBeVisible();
   await app.tapButton('Open camera');
 
   await expect(getLiveStamp(app)).toBeVisible();
@@ -192,6 +195,20 @@ test('a note labels each photo until Camera is closed', async ({ app }) => {
   const { bytes } = await app.exportFormat('CSV');
 
   expect(parseCsv(bytes).map((row) => row.note)).toEqual(['Pier 3', 'Pier 3', '']);
+});
+
+test('the note is kept across a retake that is opened from Camera', async ({ app }) => {
+  await app.tapButton('Open camera');
+  await app.setCameraNote('Pier 3');
+  await app.takePhoto();
+  await app.tapButton('Last photo');
+  await app.tapButton('Retake from the same spot');
+  await app.getText('At the spot').waitFor();
+
+  await app.tapButton('Back');
+  await app.tapButton('Back');
+
+  await expect(getLiveStamp(app)).toHaveAccessibleName(/Pier 3$/);
 });
 
 test('a recent note is one tap away and shows in the live stamp', async ({ app }) => {

@@ -28,7 +28,7 @@ test('a working day with the shipped providers sends no request to another origi
   for (const tabName of ['History', 'Templates', 'Settings']) {
     await app.openTab(tabName);
   }
-  await app.tapButton('Restore purchase');
+  await expect(app.getText('nothing to buy')).toBeVisible();
   await app.tapButton(/^About/);
 
   expect([...requestOrigins]).toEqual([baseURL]);

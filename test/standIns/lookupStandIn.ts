@@ -4,7 +4,7 @@ import { waitForDuration } from '@/utils/scheduling';
 export type LookupMode = 'ok' | 'fail' | 'slow';
 
 export const STAND_IN_ADDRESS = '4400 Forbes Avenue, Pittsburgh';
-export const STAND_IN_WEATHER = { text: 'Light rain', tempC: 12 };
+const STAND_IN_WEATHER = { text: 'Light rain', tempC: 12 };
 
 /** Longer than the app's 4-second timeout. */
 const SLOW_REPLY_DELAY_MS = 10_000;

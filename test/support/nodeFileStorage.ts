@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
@@ -26,7 +25,8 @@ export function createNodeFileStorage(rootDirectory: string): FileStorage {
   return {
     deletePath,
     deleteUnimportedFiles: () => deletePath(NATIVE_TEMPORARY_DIRECTORY),
-    hasTemporaryFile: async (temporaryUri) => existsSync(fileURLToPath(temporaryUri)),
+    getCameraFilePath: (temporaryUri) =>
+      `${NATIVE_TEMPORARY_DIRECTORY}/${path.basename(temporaryUri)}`,
     getUri: (storagePath) => pathToFileURL(resolvePath(storagePath)).href,
     getByteCount: (storagePath) =>
       fs.stat(resolvePath(storagePath)).then(

@@ -46,6 +46,7 @@ export function createNodePlatform(
     openDatabase: async () => openNodeDatabase(rootDirectory),
     files: createNodeFileStorage(rootDirectory),
     assets: nodeAssets,
+    getUtcOffsetMin: () => 0,
     hasher: { computeSha256: async (bytes) => computeSha256(bytes) },
     lookups: createLookupStandIn(() => 'ok'),
     ...overrides,

@@ -41,6 +41,14 @@ export function listPhotoPaths(photo) {
   return [photo.originalUri, ...listStampedPaths(photo)].sort();
 }
 
+/** The browser tests print with Chromium; these need only the page count. */
+async function printBlankPages(html) {
+  const { PDFDocument } = await import('pdf-lib');
+  const document = await PDFDocument.create();
+  html.match(/class="page"/g).forEach(() => document.addPage());
+  return document.save();
+}
+
 /** Starts the app's services on real files, SQLite and Skia. They are stopped after the test. */
 export async function launchApp({
   rootDirectory = createRootDirectory(),
@@ -49,6 +57,9 @@ export async function launchApp({
   const standIns = { lookupMode: 'ok' };
   const platform = createNodePlatform(rootDirectory, {
     lookups: createLookupStandIn(() => standIns.lookupMode),
+    printer: {
+      printToFile: jest.fn(async (html) => createTemporaryFile(await printBlankPages(html))),
+    },
     shareSheet: { shareFile: jest.fn(async () => undefined) },
     gallery: {
       requestPermission: jest.fn(async () => true),

@@ -7,6 +7,9 @@ import { fetchBlob } from './httpFiles';
 /* App storage is the origin private file system. public/storageWorker.js serves it at this prefix. */
 const STORAGE_URL_PREFIX = '/app-storage/';
 
+/** The blob URLs of pictures that could not be stored. */
+const cameraFileUrls = new Map<StoragePath, string>();
+
 export async function startStorageWorker(): Promise<void> {
   const { serviceWorker } = navigator;
   await serviceWorker.register('/storageWorker.js');
@@ -78,7 +81,7 @@ async function readBlobBytes(blob: Blob): Promise<Uint8Array> {
 }
 
 export const browserFileStorage: FileStorage = {
-  getUri: (path) => STORAGE_URL_PREFIX + encodeURI(path),
+  getUri: (path) => cameraFileUrls.get(path) ?? STORAGE_URL_PREFIX + encodeURI(path),
   readBytes: async (path) => readBlobBytes(await getFile(path)),
   writeBytes: (path, bytes) => writeBlob(path, new Blob([bytes as Uint8Array<ArrayBuffer>])),
   copyFile: async (sourcePath, destinationPath) =>
@@ -133,11 +136,11 @@ export const browserFileStorage: FileStorage = {
     await directory?.removeEntry(getBaseName(path), { recursive: true }).catch(ignoreNotFound);
   },
 
-  hasTemporaryFile: (temporaryUri) =>
-    fetch(temporaryUri).then(
-      ({ ok }) => ok,
-      () => false,
-    ),
+  getCameraFilePath(temporaryUri) {
+    const path = `cache/camera/${crypto.randomUUID()}`;
+    cameraFileUrls.set(path, temporaryUri);
+    return path;
+  },
 
   // Temporary files are blob URLs, which do not outlive the page.
   async deleteUnimportedFiles() {},

@@ -12,7 +12,7 @@ import { sharedStyles } from '@/theme/sharedStyles';
 import { palette } from '@/theme/theme';
 import type { ExportJobSummary } from '@/types/export.types';
 import type { TaskControl } from '@/types/task.types';
-import { formatLocalTime, getCaptureTime } from '@/utils/localTime';
+import { formatLocalTime } from '@/utils/localTime';
 import { formatCount } from '@/utils/quantities';
 
 import { EXPORT_FORMAT_INFO } from './exportFormatInfo';
@@ -24,6 +24,7 @@ export function ExportJobCard({ summary }: { summary: ExportJobSummary }) {
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
   const formatLabel = EXPORT_FORMAT_INFO[summary.format].label;
   const jobName = `${formatLabel} of ${summary.projectName}`;
+  const creationTime = { capturedAt: summary.createdAt, tzOffsetMin: services.getUtcOffsetMin() };
   const isRunning = run.state.phase === 'running';
 
   async function getJobWithFiles(control: TaskControl) {
@@ -45,9 +46,7 @@ export function ExportJobCard({ summary }: { summary: ExportJobSummary }) {
           <AppText variant="secondary" color={palette.sky}>
             {formatLabel} · {formatCount(summary.photoCount, 'photo')}
           </AppText>
-          <AppText variant="secondary">
-            {formatLocalTime(getCaptureTime(new Date(summary.createdAt)), 'd MMM yyyy HH:mm')}
-          </AppText>
+          <AppText variant="secondary">{formatLocalTime(creationTime, 'd MMM yyyy HH:mm')}</AppText>
           {summary.state === 'failed' && (
             <AppText variant="secondary" color={palette.dangerOnNavy}>
               Not finished. Share it to try again.

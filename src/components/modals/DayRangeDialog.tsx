@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
+import { useServices } from '@/contexts/ServicesContext';
 import { sharedStyles } from '@/theme/sharedStyles';
 import type { DayRange } from '@/types/photo.types';
 import { listDayRangePresets } from '@/utils/calendar';
@@ -21,7 +22,8 @@ interface DayRangeDialogProps {
 export function DayRangeDialog({ initialRange, onApply, onClose }: DayRangeDialogProps) {
   const [range, setRange] = useState(initialRange);
   const [anchorDay, setAnchorDay] = useState<string | null>(null);
-  const presets = [{ label: 'Any date', range: undefined }, ...listDayRangePresets(getToday())];
+  const today = getToday(useServices().getUtcOffsetMin());
+  const presets = [{ label: 'Any date', range: undefined }, ...listDayRangePresets(today)];
 
   function handleDayPress(day: string) {
     const otherDay = anchorDay ?? day;
@@ -53,7 +55,7 @@ export function DayRangeDialog({ initialRange, onApply, onClose }: DayRangeDialo
           />
         ))}
       </View>
-      <MonthCalendar selectedRange={range} onDayPress={handleDayPress} />
+      <MonthCalendar today={today} selectedRange={range} onDayPress={handleDayPress} />
       <AppText variant="secondary">
         {range ? formatDayRange(range) : 'Tap the first day, then the last.'}
       </AppText>

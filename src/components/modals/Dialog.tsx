@@ -11,6 +11,8 @@ import { palette, radii, sizes, spacing } from '@/theme/theme';
 interface DialogProps {
   title: string;
   onClose: () => void;
+  /** Called for Android's back button. The default is `onClose`. */
+  onSystemBack?: () => void;
   closeLabel?: string;
   confirmButton?: ButtonProps;
   /** `list` content scrolls by itself, and `wide` content needs the full width of a small phone. */
@@ -22,6 +24,7 @@ interface DialogProps {
 export function Dialog({
   title,
   onClose,
+  onSystemBack = onClose,
   closeLabel = 'Cancel',
   confirmButton,
   contentType = 'default',
@@ -35,7 +38,7 @@ export function Dialog({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={onSystemBack}
     >
       <KeyboardAvoidingView behavior="padding" style={[sharedStyles.center, styles.scrim]}>
         <View style={[styles.dialog, contentType === 'wide' && styles.wideDialog, margins]}>

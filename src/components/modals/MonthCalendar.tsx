@@ -8,17 +8,18 @@ import { sharedStyles } from '@/theme/sharedStyles';
 import { COMPACT_FONT_SCALE, palette } from '@/theme/theme';
 import type { DayRange } from '@/types/photo.types';
 import { listMonthCells, shiftDay } from '@/utils/calendar';
-import { formatDay, getToday } from '@/utils/localTime';
+import { formatDay } from '@/utils/localTime';
 
 const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
 interface MonthCalendarProps {
+  today: string;
   selectedRange: DayRange | undefined;
   onDayPress: (day: string) => void;
 }
 
-export function MonthCalendar({ selectedRange, onDayPress }: MonthCalendarProps) {
-  const today = getToday();
+/** The system date pickers cannot select a range. */
+export function MonthCalendar({ today, selectedRange, onDayPress }: MonthCalendarProps) {
   const [shownDay, setShownDay] = useState(selectedRange?.endDay ?? today);
 
   function renderCell(day: string | null, index: number) {

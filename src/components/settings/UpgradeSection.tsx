@@ -4,6 +4,7 @@ import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { Callout } from '@/components/shared/Callout';
 import { Section } from '@/components/shared/Section';
+import { useServices } from '@/contexts/ServicesContext';
 import { useUnlock } from '@/hooks/settings/useUnlock';
 import { useSetting } from '@/stores/settingsStore';
 import { sharedStyles } from '@/theme/sharedStyles';
@@ -12,6 +13,17 @@ import { palette } from '@/theme/theme';
 export function UpgradeSection() {
   const isAdFree = useSetting('adFree');
   const { isWaitingForStore, handleBuy, handleRestore } = useUnlock();
+  const { AdBanner } = useServices();
+
+  if (!AdBanner) {
+    return (
+      <Section title="Upgrade">
+        <AppText variant="secondary">
+          This version has every feature and no ads, so there is nothing to buy.
+        </AppText>
+      </Section>
+    );
+  }
   return (
     <Section title="Upgrade">
       {isAdFree ? (

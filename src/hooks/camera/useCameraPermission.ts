@@ -4,7 +4,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import type { CameraPermission } from '@/types/camera.types';
 
 /** Prompts once per visit, and checks again on each return from the system settings. */
-export function useCameraPermission(isInFront: boolean): CameraPermission {
+export function useCameraPermission(isScreenActive: boolean): CameraPermission {
   const { camera } = useServices();
   const [permission, setPermission] = useState<CameraPermission>('undetermined');
   const hasPromptedRef = useRef(false);
@@ -19,10 +19,10 @@ export function useCameraPermission(isInFront: boolean): CameraPermission {
       return camera.requestPermission();
     }
 
-    if (isInFront) {
+    if (isScreenActive) {
       resolvePermission().then(setPermission, () => setPermission('denied'));
     }
-  }, [camera, isInFront]);
+  }, [camera, isScreenActive]);
 
   return permission;
 }

@@ -7,7 +7,7 @@ import { listPhotoSummaries } from '@/services/storage/photoQueries';
 import { countPendingPhotos, photoTable } from '@/services/storage/photoRepository';
 import { projectTable } from '@/services/storage/projectRepository';
 import { templateTable } from '@/services/storage/templateRepository';
-import { resetCameraVisit, useCameraStore } from '@/stores/cameraStore';
+import { startCameraSession, useCameraStore } from '@/stores/cameraStore';
 import { useSetting } from '@/stores/settingsStore';
 import type { StackParamList } from '@/types/navigation.types';
 import type { Photo, PhotoSummary } from '@/types/photo.types';
@@ -32,7 +32,7 @@ export function useCaptureSetup({
   const templateId = useCameraStore((state) => state.templateId) ?? defaultTemplateId;
   const [projectId, selectProject] = useState(initialProjectId ?? lastProjectId);
 
-  useEffect(() => resetCameraVisit, []);
+  useEffect(() => startCameraSession(), []);
 
   useEffect(() => {
     // Only the next visit's default depends on this write, so a failure is not reported.

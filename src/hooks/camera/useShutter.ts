@@ -1,9 +1,9 @@
 import { type RefObject, useRef } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { releaseShutter } from '@/services/capture/shutter';
+import { capturePhoto } from '@/services/capture/shutter';
 import type { SensorSession } from '@/services/sensors/sensorSession';
-import { explainFailure } from '@/services/storage/freeSpace';
+import { explainFailure } from '@/services/storage/failureMessage';
 import { changeExposureCount, useCameraStore } from '@/stores/cameraStore';
 import { showToast } from '@/stores/toastStore';
 import type { CameraHandle } from '@/types/camera.types';
@@ -27,7 +27,7 @@ export function useShutter(
     try {
       const { note } = useCameraStore.getState();
       const getReadings = () => session.getSnapshot().readings;
-      const photo = await releaseShutter(services, camera, getReadings, { ...target, note });
+      const photo = await capturePhoto(services, camera, getReadings, { ...target, note });
       showToast({
         severity: 'success',
         message: `Photo ${photo.photoNumber} saved`,

@@ -24,7 +24,7 @@ export function useLookupRetry(photo: Photo) {
   }
 
   return {
-    canRetry: kinds.length > 0 || isRetrying,
+    canRetry: !services.lookups.isAlwaysUnavailable && (kinds.length > 0 || isRetrying),
     isRetrying,
     handleRetry: () => runAction(retryAndReport),
   };

@@ -8,7 +8,10 @@ import type { SqlExecutor } from '@/types/database.types';
 import type { PhotoFilter } from '@/types/photo.types';
 
 async function loadPhotoDetail(executor: SqlExecutor, photoId: string, filter?: PhotoFilter) {
-  const photo = await photoTable.getRecord(executor, photoId);
+  const photo = await photoTable.findRecord(executor, photoId);
+  if (!photo) {
+    return null;
+  }
   const { projectId, retakeOfPhotoId } = photo;
   const listFilter = filter ?? { projectId };
   const earlierPhoto = retakeOfPhotoId
@@ -28,7 +31,7 @@ async function loadPhotoDetail(executor: SqlExecutor, photoId: string, filter?: 
   };
 }
 
-export type PhotoDetail = Awaited<ReturnType<typeof loadPhotoDetail>>;
+export type PhotoDetail = NonNullable<Awaited<ReturnType<typeof loadPhotoDetail>>>;
 
 export function usePhotoDetail(photoId: string, filter?: PhotoFilter) {
   return useLiveQuery(

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { useAction } from '@/hooks/shared/useAction';
@@ -9,6 +9,7 @@ export function usePhotoSharing(photoId: string) {
   const services = useServices();
   const { runAction, isRunning: isSharing } = useAction();
   const [isAskingToUpdate, setIsAskingToUpdate] = useState(false);
+  const isCancelledRef = useRef(false);
 
   async function shareOrAsk() {
     const outdatedIds = await listOutdatedPhotoIds(services, [photoId]);
@@ -21,11 +22,14 @@ export function usePhotoSharing(photoId: string) {
 
   // The dialog stays open under the share sheet: iOS dismisses a sheet together with its presenter.
   async function shareFromDialog({ shouldUpdate }: { shouldUpdate: boolean }) {
+    isCancelledRef.current = false;
     try {
       if (shouldUpdate) {
         await updateStamps(services, [photoId]);
       }
-      await sharePhoto(services, photoId);
+      if (!isCancelledRef.current) {
+        await sharePhoto(services, photoId);
+      }
     } finally {
       setIsAskingToUpdate(false);
     }
@@ -37,6 +41,9 @@ export function usePhotoSharing(photoId: string) {
     startSharing: () => runAction(shareOrAsk),
     updateAndShare: () => runAction(() => shareFromDialog({ shouldUpdate: true })),
     shareUnchanged: () => runAction(() => shareFromDialog({ shouldUpdate: false })),
-    cancelSharing: () => setIsAskingToUpdate(false),
+    cancelSharing() {
+      isCancelledRef.current = true;
+      setIsAskingToUpdate(false);
+    },
   };
 }

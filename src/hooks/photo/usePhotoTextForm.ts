@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { getPhotoTextFields, savePhotoText, validatePhotoText } from '@/services/photo/photoText';
-import { explainFailure } from '@/services/storage/freeSpace';
+import { explainFailure } from '@/services/storage/failureMessage';
 import { showToast } from '@/stores/toastStore';
 import type { Photo, PhotoTextFields } from '@/types/photo.types';
 

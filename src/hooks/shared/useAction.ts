@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { explainFailure } from '@/services/storage/freeSpace';
+import { explainFailure } from '@/services/storage/failureMessage';
 import { showToast } from '@/stores/toastStore';
 
 /** Runs one user action at a time, which absorbs double taps, and shows a failure as a toast. */

@@ -1,10 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { explainFailure } from '@/services/storage/freeSpace';
+import { explainFailure } from '@/services/storage/failureMessage';
 import type { TaskControl, TaskProgress } from '@/types/task.types';
 
-export type TaskState<Result> =
+type TaskState<Result> =
   | { phase: 'idle' }
   | { phase: 'running'; progress: TaskProgress | null }
   | { phase: 'done'; result: Result }

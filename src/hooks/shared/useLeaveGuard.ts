@@ -16,9 +16,18 @@ export function useLeaveGuard(hasChanges: boolean, trySave?: () => Promise<boole
   const navigation = useStackNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isLeavingAllowedRef = useRef(false);
+  const isSavingRef = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data: { action } }) => {
-    if (isLeavingAllowedRef.current || (await trySave?.())) {
+    // A second press during the save would otherwise go back twice.
+    if (isSavingRef.current) {
+      return;
+    }
+    isSavingRef.current = true;
+    const canLeave = isLeavingAllowedRef.current || (await trySave?.());
+    isSavingRef.current = false;
+
+    if (canLeave) {
       navigation.dispatch(action);
     } else {
       setBlockedAction(action);

@@ -32,7 +32,9 @@ async function describePhoto(files: FileStorage, photo: Photo) {
     return `${directory}/${fileName}`;
   }
 
+  // A missing logo or stamped file must not prevent the backup of the original.
   const { logoUri } = photo.templateSnapshot;
+  const hasLogoFile = logoUri !== null && (await files.getByteCount(logoUri)) !== null;
   const stampedSizes = await Promise.all(
     listStampedPaths(photo).map((path) => files.getByteCount(path)),
   );
@@ -42,7 +44,7 @@ async function describePhoto(files: FileStorage, photo: Photo) {
     ...photo,
     templateSnapshot: {
       ...photo.templateSnapshot,
-      logoUri: logoUri && addEntry('logos', logoUri, getBaseName(logoUri)),
+      logoUri: hasLogoFile ? addEntry('logos', logoUri, getBaseName(logoUri)) : null,
     },
     originalFile: addEntry('originals', photo.originalUri),
     wasOriginalAltered: false,

@@ -102,6 +102,7 @@ const photoSchema = v.object({
     }),
   ),
   retakeOfPhotoId: v.nullable(idSchema),
+  quality: v.picklist(['high', 'max']),
   templateId: idSchema,
   templateSnapshot: styleSchema,
   originalSha256: v.nullable(v.pipe(v.string(), v.regex(/^[0-9a-f]{64}$/))),
@@ -120,6 +121,10 @@ const photoSchema = v.object({
     }),
   ),
 });
+
+function hasConsistentPosition({ locationStatus, lat, lon }: ManifestPhoto): boolean {
+  return [lat, lon].every((coordinate) => (coordinate !== null) === (locationStatus === 'ok'));
+}
 
 /** The part of the manifest that every version keeps. */
 export const manifestHeaderSchema = v.object({
@@ -143,7 +148,7 @@ export const manifestSchema = v.object({
     coverPhotoId: v.nullable(idSchema),
     nextPhotoNumber: positiveIntegerSchema,
   }),
-  photos: v.array(photoSchema),
+  photos: v.array(v.pipe(photoSchema, v.check(hasConsistentPosition))),
 });
 
 export type Manifest = v.InferOutput<typeof manifestSchema>;

@@ -1,6 +1,7 @@
 import { runPendingLookups } from '@/services/lookup/photoLookups';
 import { updatePhoto } from '@/services/photo/photoUpdate';
-import { explainFailure } from '@/services/storage/freeSpace';
+import { explainFailure } from '@/services/storage/failureMessage';
+import { SHARED_PHOTO_DIRECTORY } from '@/services/storage/paths';
 import { photoTable } from '@/services/storage/photoRepository';
 import type { CaptureTarget, Photo, Readings } from '@/types/photo.types';
 import type { AppServices, CoreServices } from '@/types/services.types';
@@ -14,15 +15,15 @@ interface Capture {
   pictureUri: Promise<string>;
 }
 
-async function importOriginal(services: CoreServices, photo: Photo, cameraFileUri: string) {
+async function importOriginal(services: CoreServices, photo: Photo, pictureUri: string) {
   try {
-    await services.files.importFile(cameraFileUri, photo.originalUri);
+    await services.files.importFile(pictureUri, photo.originalUri);
   } catch (error) {
     const failureMessage = await explainFailure(services.files, error);
     await updatePhoto(services, photo.id, () => ({
       status: 'failed',
       failureMessage,
-      cameraFileUri,
+      cameraFilePath: services.files.getCameraFilePath(pictureUri),
       addressStatus: 'unavailable',
       weatherStatus: 'unavailable',
     }));
@@ -40,8 +41,12 @@ export async function saveCapture(
 ): Promise<Photo> {
   const { database, events, stampQueue, lookupQueue } = services;
 
+  const insertRow = () =>
+    database.runTransaction((transaction) => insertPendingPhoto(transaction, target, readings));
+
   const [insertion, picture] = await Promise.allSettled([
-    database.runTransaction((transaction) => insertPendingPhoto(transaction, target, readings)),
+    // Without its row the picture is lost, so a failure frees the shared copies and tries again.
+    insertRow().catch(() => services.files.deletePath(SHARED_PHOTO_DIRECTORY).then(insertRow)),
     pictureUri,
   ]);
   if (insertion.status === 'rejected') {
@@ -62,6 +67,6 @@ export async function saveCapture(
       lookupQueue.scheduleRetry();
     }
   });
-  stampQueue.enqueuePhoto(photo.id, lookups);
+  stampQueue.enqueueCapture(photo.id, lookups);
   return photo;
 }

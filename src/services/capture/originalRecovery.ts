@@ -9,11 +9,11 @@ export async function recoverOriginal(files: FileStorage, photo: Photo): Promise
   if ((await files.getByteCount(photo.originalUri)) !== null) {
     return true;
   }
-  if (photo.cameraFileUri === null) {
+  if (photo.cameraFilePath === null) {
     return false;
   }
   try {
-    await files.importFile(photo.cameraFileUri, photo.originalUri);
+    await files.importFile(files.getUri(photo.cameraFilePath), photo.originalUri);
     return true;
   } catch {
     return false;

@@ -19,7 +19,7 @@ export const UNSTAMPED_PHOTO_FIELDS = {
   stampedText: null,
   status: 'pending',
   failureMessage: null,
-  cameraFileUri: null,
+  cameraFilePath: null,
   isRestampQueued: false,
   renderAttemptCount: 0,
   lookupAttemptCount: 0,
@@ -45,7 +45,7 @@ export async function insertPendingPhoto(
   readings: Readings,
 ): Promise<Photo> {
   const { style } = await templateTable.getRecord(transaction, templateId);
-  const { weatherEnabled } = await readSettings(transaction);
+  const { weatherEnabled, quality } = await readSettings(transaction);
   const hasPosition = readings.locationStatus === 'ok';
 
   const photo: Photo = {
@@ -57,6 +57,7 @@ export async function insertPendingPhoto(
     photoNumber: await reservePhotoNumbers(transaction, projectId, 1),
     templateId,
     templateSnapshot: style,
+    quality,
     retakeOfPhotoId,
     originalUri: createOriginalPath(),
     originalByteCount: 0,

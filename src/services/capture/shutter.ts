@@ -32,7 +32,7 @@ export function waitUntilCameraIdle(): Promise<void> {
 }
 
 /** Takes a photo and resolves once its original is in storage. Overlapping calls are queued. */
-export async function releaseShutter(
+export async function capturePhoto(
   services: AppServices,
   camera: CameraHandle,
   getReadings: () => Readings,

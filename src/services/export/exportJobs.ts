@@ -4,6 +4,8 @@ import { exportJobTable } from '@/services/storage/exportJobRepository';
 import { runFileTransaction } from '@/services/storage/fileTransaction';
 import { assertFreeSpace } from '@/services/storage/freeSpace';
 import { getExportDirectory } from '@/services/storage/paths';
+import { countPhotosById } from '@/services/storage/photoQueries';
+import type { SqlExecutor } from '@/types/database.types';
 import type { ExportJob, ExportPart, ExportRequest } from '@/types/export.types';
 import type { AppServices, CoreServices, StorageServices } from '@/types/services.types';
 import type { TaskControl } from '@/types/task.types';
@@ -29,11 +31,26 @@ export function getReportTitleError(title: string): string | undefined {
   return getLengthError(normalizeLine(title), MAX_REPORT_TITLE_LENGTH);
 }
 
-async function preparePlan(services: AppServices, request: ExportRequest, { signal }: TaskControl) {
+/** Pauses stamping during `build`, because a re-stamp would delete files that the plan refers to. */
+async function planAndBuild(
+  services: AppServices,
+  request: ExportRequest,
+  { signal }: TaskControl,
+  build: (plan: ExportPlan) => Promise<ExportJob>,
+): Promise<ExportJob> {
   await rejectOnAbort(services.stampQueue.waitForPhotos(request.photoIds), signal);
-  const plan = await planExport(services, request);
-  await assertFreeSpace(services.files, plan.estimatedByteCount);
-  return plan;
+  return services.stampQueue.runWhilePaused(async () => {
+    const plan = await planExport(services, request);
+    await assertFreeSpace(services.files, plan.estimatedByteCount);
+    return build(plan);
+  });
+}
+
+async function assertNoPhotoDeleted(transaction: SqlExecutor, plan: ExportPlan): Promise<void> {
+  const photoIds = plan.photosByPart.flat().map((photo) => photo.id);
+  if ((await countPhotosById(transaction, photoIds)) < photoIds.length) {
+    throw new UserFacingError('A photo was deleted during the export. Export again.');
+  }
 }
 
 /** Writes the files of a stored job. After a failure or cancellation none of them remains. */
@@ -57,6 +74,7 @@ async function buildJobFiles(
         result = { state: 'done', fileUri, parts, warnings, skippedPhotos: plan.skippedPhotos };
       },
       async commitRows(transaction) {
+        await assertNoPhotoDeleted(transaction, plan);
         await exportJobTable.updateRecord(transaction, job, result);
         return [];
       },
@@ -80,7 +98,6 @@ export async function createExport(
     throw new UserFacingError(`Check the report title. ${titleError}`);
   }
 
-  const plan = await preparePlan(services, request, control);
   const job: ExportJob = {
     ...request,
     ...BUILDING_JOB_FIELDS,
@@ -88,15 +105,17 @@ export async function createExport(
     options: { ...options, title: normalizeLine(options.title) || DEFAULT_EXPORT_OPTIONS.title },
     createdAt: new Date().toISOString(),
   };
-  await exportJobTable.insertRecord(services.database, job);
-  try {
-    return await buildJobFiles(services, job, plan, control);
-  } catch (error) {
-    if (control.signal.aborted) {
-      await deleteExportJob(services, job.id);
+  return planAndBuild(services, request, control, async (plan) => {
+    await exportJobTable.insertRecord(services.database, job);
+    try {
+      return await buildJobFiles(services, job, plan, control);
+    } catch (error) {
+      if (control.signal.aborted) {
+        await deleteExportJob(services, job.id);
+      }
+      throw error;
     }
-    throw error;
-  }
+  });
 }
 
 export function deleteExportJob(services: StorageServices, jobId: string): Promise<void> {
@@ -120,19 +139,23 @@ export async function rebuildExport(
   job: ExportJob,
   control: TaskControl,
 ): Promise<ExportJob> {
-  const plan = await preparePlan(services, job, control);
-  const buildingJob = await exportJobTable.updateRecord(
-    services.database,
-    job,
-    BUILDING_JOB_FIELDS,
-  );
-  return buildJobFiles(services, buildingJob, plan, control);
+  return planAndBuild(services, job, control, async (plan) => {
+    const buildingJob = await exportJobTable.updateRecord(
+      services.database,
+      job,
+      BUILDING_JOB_FIELDS,
+    );
+    return buildJobFiles(services, buildingJob, plan, control);
+  });
 }
 
-export function shareExportPart(
+export async function shareExportPart(
   { files, shareSheet }: CoreServices,
   job: ExportJob,
   part: ExportPart,
 ): Promise<void> {
-  return shareSheet.shareFile(files.getUri(part.path), EXPORT_FORMATS[job.format].mimeType);
+  if ((await files.getByteCount(part.path)) === null) {
+    throw new UserFacingError('This file is no longer on the phone. Make the export again.');
+  }
+  await shareSheet.shareFile(files.getUri(part.path), EXPORT_FORMATS[job.format].mimeType);
 }

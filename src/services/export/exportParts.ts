@@ -5,7 +5,6 @@ import type { CoreServices } from '@/types/services.types';
 import type { TaskControl } from '@/types/task.types';
 import { throwIfAborted } from '@/utils/cancellation';
 import { createFileStem, formatFileTimestamp } from '@/utils/fileNames';
-import { getCaptureTime } from '@/utils/localTime';
 import { yieldToEventLoop } from '@/utils/scheduling';
 
 import { EXPORT_FORMATS } from './exportFormats';
@@ -20,7 +19,10 @@ export async function writeExportParts(
 ): Promise<Pick<ExportJob, 'parts' | 'warnings'>> {
   const { writePart, fileNameSuffix } = EXPORT_FORMATS[job.format];
   const project = await projectTable.getRecord(services.database, job.projectId);
-  const timestamp = formatFileTimestamp(getCaptureTime(new Date(job.createdAt)));
+  const timestamp = formatFileTimestamp({
+    capturedAt: job.createdAt,
+    tzOffsetMin: services.getUtcOffsetMin(),
+  });
   const basePath = `${getExportDirectory(job.id)}/${createFileStem(project.name)}_${timestamp}`;
   const partCount = plan.photosByPart.length;
 

@@ -12,7 +12,7 @@ const LOOKUP_TIMEOUT_MS = 4000;
 const LOOKUP_KINDS: LookupKind[] = ['address', 'weather'];
 const STATUS_FIELDS = { address: 'addressStatus', weather: 'weatherStatus' } as const;
 
-export interface LookupOutcome {
+interface LookupOutcome {
   succeededKinds: LookupKind[];
   failedKinds: LookupKind[];
 }

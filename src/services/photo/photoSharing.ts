@@ -7,7 +7,7 @@ import { createPhotoFileName } from '@/utils/fileNames';
 import { createId } from '@/utils/ids';
 
 /** Copies the stamped file to a new directory under the name that its recipient will see. */
-async function createNamedCopy({ database, files }: CoreServices, photoId: string) {
+export async function createNamedCopy({ database, files }: CoreServices, photoId: string) {
   const photo = await photoTable.getRecord(database, photoId);
   if (!photo.stampedUri) {
     throw new UserFacingError('This photo has no stamped picture yet. Retry it first.');
@@ -24,17 +24,4 @@ export async function sharePhoto(services: AppServices, photoId: string): Promis
   await services.stampQueue.waitForPhotos([photoId]);
   const { uri } = await createNamedCopy(services, photoId);
   await services.shareSheet.shareFile(uri, 'image/jpeg');
-}
-
-/** Reports a failure as a notice instead of rejecting, so that it cannot fail the capture. */
-export async function saveGalleryCopy(services: CoreServices, photoId: string): Promise<void> {
-  try {
-    const { directory, uri } = await createNamedCopy(services, photoId);
-    await services.gallery.saveImage(uri).finally(() => services.files.deletePath(directory));
-  } catch {
-    services.events.emit('notice', {
-      severity: 'warning',
-      message: 'The photo is saved here, but not in the gallery. Check gallery access and storage.',
-    });
-  }
 }

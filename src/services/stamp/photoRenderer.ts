@@ -29,7 +29,7 @@ interface RenderRequest extends Omit<Stamp, 'logo'> {
   readings: Readings;
   jpegQuality: number;
   /** Awaited between stages, each of which blocks the JavaScript thread. */
-  waitForTurn: () => Promise<void>;
+  yieldToUi: () => Promise<void>;
 }
 
 function assertSupportedOriginal(originalBytes: Uint8Array): void {
@@ -54,7 +54,7 @@ async function drawStampedImage(jpegBytes: Uint8Array, request: RenderRequest): 
       const size = getImageSize(original);
       surface = createSurface(size);
       surface.getCanvas().drawImage(original, 0, 0);
-      await request.waitForTurn();
+      await request.yieldToUi();
       logo = request.logoBytes && decodeImage(request.logoBytes);
       drawStamp(surface.getCanvas(), size, { ...request, logo });
     } finally {
@@ -69,7 +69,7 @@ async function drawStampedImage(jpegBytes: Uint8Array, request: RenderRequest): 
 
 /** Decodes the original once and returns the stamped picture in three sizes, each with EXIF. */
 export async function renderStampedPhoto(request: RenderRequest): Promise<RenderedPhoto> {
-  const { originalBytes, photoId, readings, style, jpegQuality, waitForTurn } = request;
+  const { originalBytes, photoId, readings, style, jpegQuality, yieldToUi } = request;
   assertSupportedOriginal(originalBytes);
   // Without its profile no Skia build converts the pixels, so the profile also fits the output.
   const { untaggedBytes, profileSegments } = separateColorProfile(originalBytes);
@@ -97,9 +97,9 @@ export async function renderStampedPhoto(request: RenderRequest): Promise<Render
 
   const stampedImage = await drawStampedImage(untaggedBytes, request);
   try {
-    await waitForTurn();
+    await yieldToUi();
     const stampedBytes = encodeWithMetadata(stampedImage, jpegQuality);
-    await waitForTurn();
+    await yieldToUi();
     const previewBytes = encodeDownscaled(stampedImage, PREVIEW_LONG_SIDE);
     const thumbnailBytes = encodeDownscaled(stampedImage, THUMBNAIL_LONG_SIDE);
     return { stampedBytes, previewBytes, thumbnailBytes, ...getImageSize(stampedImage) };

@@ -1,10 +1,10 @@
 import { recoverOriginal } from '@/services/capture/originalRecovery';
-import { saveGalleryCopy } from '@/services/photo/photoSharing';
+import { saveGalleryCopy } from '@/services/photo/galleryCopy';
 import { updatePhoto } from '@/services/photo/photoUpdate';
 import { findNearestPlace } from '@/services/places/nearestPlace';
 import { renderStampedPhoto } from '@/services/stamp/photoRenderer';
 import { loadStampFonts } from '@/services/stamp/stampFonts';
-import { explainFailure } from '@/services/storage/freeSpace';
+import { explainFailure } from '@/services/storage/failureMessage';
 import { photoTable } from '@/services/storage/photoRepository';
 import { projectTable } from '@/services/storage/projectRepository';
 import { readSettings } from '@/services/storage/settingsRepository';
@@ -25,7 +25,7 @@ export const MAX_RENDER_ATTEMPTS = 3;
 async function readVerifiedOriginal({ files, hasher }: CoreServices, photo: Photo) {
   if (!(await recoverOriginal(files, photo))) {
     throw new UserFacingError(
-      photo.cameraFileUri
+      photo.cameraFilePath
         ? 'The picture still cannot be stored. Free up some space and try again.'
         : 'The original picture is missing from the phone’s storage.',
     );
@@ -43,7 +43,7 @@ async function readVerifiedOriginal({ files, hasher }: CoreServices, photo: Phot
 async function renderOnce(
   services: CoreServices,
   queuedPhoto: Photo,
-  waitForTurn: () => Promise<void>,
+  yieldToUi: () => Promise<void>,
 ): Promise<Photo | null> {
   const { database, files, assets } = services;
   if (queuedPhoto.renderAttemptCount >= MAX_RENDER_ATTEMPTS) {
@@ -52,19 +52,23 @@ async function renderOnce(
     );
   }
 
+  await updatePhoto(services, queuedPhoto.id, ({ renderAttemptCount }) => ({
+    renderAttemptCount: renderAttemptCount + 1,
+  }));
+
   const { originalBytes, originalSha256 } = await readVerifiedOriginal(services, queuedPhoto);
   const isFirstRender = queuedPhoto.stampedUri === null;
+  // The nearest place is optional, so an unreadable index must not fail the photo.
   const nearestPlace =
-    isFirstRender && hasCoordinates(queuedPhoto)
-      ? await findNearestPlace(assets, queuedPhoto)
+    !queuedPhoto.nearestPlace && hasCoordinates(queuedPhoto)
+      ? await findNearestPlace(assets, queuedPhoto).catch(() => null)
       : queuedPhoto.nearestPlace;
 
-  const photo = await updatePhoto(services, queuedPhoto.id, ({ renderAttemptCount }) => ({
+  const photo = await updatePhoto(services, queuedPhoto.id, () => ({
     originalSha256,
     originalByteCount: originalBytes.length,
     nearestPlace,
-    cameraFileUri: null,
-    renderAttemptCount: renderAttemptCount + 1,
+    cameraFilePath: null,
   }));
   if (!photo) {
     return null;
@@ -84,8 +88,8 @@ async function renderOnce(
     style,
     fonts: await loadStampFonts(assets),
     logoBytes: style.logoUri ? await files.readBytes(style.logoUri) : null,
-    jpegQuality: JPEG_QUALITIES[settings.quality],
-    waitForTurn,
+    jpegQuality: JPEG_QUALITIES[photo.quality],
+    yieldToUi,
   });
 
   const storedPhoto = await storeRender(services, photo, render, serializeStampLines(lines));
@@ -120,12 +124,12 @@ async function reportFailure(services: CoreServices, photoId: string, error: unk
 export async function runStampJob(
   services: CoreServices,
   photoId: string,
-  waitForTurn: () => Promise<void>,
+  yieldToUi: () => Promise<void>,
 ): Promise<void> {
   try {
     let photo = await photoTable.findRecord(services.database, photoId);
     while (photo && (photo.status === 'pending' || photo.isRestampQueued)) {
-      photo = await renderOnce(services, photo, waitForTurn);
+      photo = await renderOnce(services, photo, yieldToUi);
     }
   } catch (error) {
     await reportFailure(services, photoId, error);

@@ -5,8 +5,11 @@ import { waitForDuration } from '@/utils/scheduling';
 
 const SHUTTER_DEFERRAL_MS = 1500;
 
-/** A job calls `waitForTurn` between its blocking stages. It must not reject. */
-type StampJob = (photoId: string, waitForTurn: () => Promise<void>) => Promise<void>;
+/** A new photo or an export must not wait behind a backlog of re-stamps. */
+const PRIORITIES = { background: 0, userWaiting: 1 };
+
+/** A job calls `yieldToUi` between its blocking stages. It must not reject. */
+type StampJob = (photoId: string, yieldToUi: () => Promise<void>) => Promise<void>;
 
 export function createStampQueue(runJob: StampJob): StampQueue {
   // One render at a time bounds memory: each needs 8 bytes per pixel.
@@ -15,32 +18,36 @@ export function createStampQueue(runJob: StampJob): StampQueue {
   const latestJobs = new Map<string, Promise<void>>();
   let deferredUntilMs = 0;
 
-  async function waitForTurn() {
+  async function yieldToUi() {
     do {
       await waitForDuration(Math.max(0, deferredUntilMs - performance.now()));
     } while (performance.now() < deferredUntilMs);
   }
 
-  async function runWhenReady(photoId: string, prerequisite?: Promise<unknown>) {
-    await Promise.allSettled([prerequisite]);
-    await renderMutex.runExclusive(async () => {
-      await waitForTurn();
-      unstartedPhotoIds.delete(photoId);
-      await runJob(photoId, waitForTurn);
-      if (!unstartedPhotoIds.has(photoId)) {
-        latestJobs.delete(photoId);
-      }
-    });
+  async function startJob(photoId: string) {
+    await yieldToUi();
+    unstartedPhotoIds.delete(photoId);
+    await runJob(photoId, yieldToUi);
+    if (!unstartedPhotoIds.has(photoId)) {
+      latestJobs.delete(photoId);
+    }
+  }
+
+  function enqueueJob(photoId: string, priority: number, prerequisite?: Promise<unknown>) {
+    // A job reads its row when it starts, so an unstarted job covers later requests too.
+    if (!unstartedPhotoIds.has(photoId)) {
+      unstartedPhotoIds.add(photoId);
+      const job = Promise.allSettled([prerequisite]).then(() =>
+        renderMutex.runExclusive(() => startJob(photoId), priority),
+      );
+      latestJobs.set(photoId, job);
+    }
   }
 
   return {
-    enqueuePhoto(photoId, prerequisite) {
-      // A job reads its row when it starts, so an unstarted job covers later requests too.
-      if (!unstartedPhotoIds.has(photoId)) {
-        unstartedPhotoIds.add(photoId);
-        latestJobs.set(photoId, runWhenReady(photoId, prerequisite));
-      }
-    },
+    enqueuePhoto: (photoId) => enqueueJob(photoId, PRIORITIES.background),
+    enqueueCapture: (photoId, lookups) => enqueueJob(photoId, PRIORITIES.userWaiting, lookups),
+    runWhilePaused: (work) => renderMutex.runExclusive(work, PRIORITIES.userWaiting),
 
     deferRendering() {
       deferredUntilMs = performance.now() + SHUTTER_DEFERRAL_MS;

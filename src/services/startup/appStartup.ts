@@ -25,8 +25,8 @@ async function connectToLibrary(platform: PlatformServices): Promise<Database> {
 export async function createAppServices(platform: PlatformServices): Promise<AppServices> {
   const database = await connectToLibrary(platform);
   const core: CoreServices = { ...platform, database, events: mitt() };
-  const stampQueue = createStampQueue((photoId, waitForTurn) =>
-    runStampJob(core, photoId, waitForTurn),
+  const stampQueue = createStampQueue((photoId, yieldToUi) =>
+    runStampJob(core, photoId, yieldToUi),
   );
   const services = { ...core, stampQueue, lookupQueue: createLookupQueue({ ...core, stampQueue }) };
 

@@ -10,8 +10,8 @@ import { listUnfinishedPhotos } from '@/services/storage/photoRepository';
 import type { Photo } from '@/types/photo.types';
 import type { AppServices } from '@/types/services.types';
 
-async function hasCameraFile({ files }: AppServices, { cameraFileUri }: Photo): Promise<boolean> {
-  return cameraFileUri !== null && files.hasTemporaryFile(cameraFileUri);
+async function hasCameraFile({ files }: AppServices, { cameraFilePath }: Photo): Promise<boolean> {
+  return cameraFilePath !== null && (await files.getByteCount(cameraFilePath)) !== null;
 }
 
 async function resumePhoto(services: AppServices, photo: Photo): Promise<void> {

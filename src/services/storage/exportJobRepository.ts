@@ -37,7 +37,7 @@ export function listExportJobSummaries(
   );
 }
 
-/** Unlinks the files of each job that includes one of `photoIds`, and returns their directories. */
+/** Unlinks the files of each finished job with one of `photoIds`, and returns their directories. */
 export async function unlinkExportFiles(
   transaction: SqlExecutor,
   photoIds: readonly string[],
@@ -51,7 +51,7 @@ export async function unlinkExportFiles(
   const jobIds = await selectColumn<string>(
     transaction,
     `UPDATE export_jobs SET fileUri = NULL, parts = '[]'
-     WHERE EXISTS (SELECT 1 FROM json_each(photoIds) WHERE value ${IN_JSON_LIST})
+     WHERE state = 'done' AND EXISTS (SELECT 1 FROM json_each(photoIds) WHERE value ${IN_JSON_LIST})
      RETURNING id`,
     [JSON.stringify([...photoIds, ...retakeIds])],
   );

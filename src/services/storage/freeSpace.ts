@@ -2,9 +2,6 @@ import { BYTES_PER_MEGABYTE, LOW_STORAGE_BYTE_COUNT } from '@/constants/limits';
 import type { FileStorage } from '@/types/file.types';
 import { UserFacingError } from '@/utils/errors';
 import { formatByteCount } from '@/utils/quantities';
-import { truncateText } from '@/utils/text';
-
-const MAX_ERROR_TEXT_LENGTH = 140;
 
 /** Left free for the database journal. */
 const RESERVED_BYTE_COUNT = BYTES_PER_MEGABYTE;
@@ -26,18 +23,4 @@ export async function assertFreeSpace(
         `${formatByteCount(freeByteCount)} is free. Free up some space and try again.`,
     );
   }
-}
-
-/**
- * Returns the user-facing cause of a failed operation. Native errors do not identify
- * a full disk, so the free space decides.
- */
-export async function explainFailure(files: FileStorage, error: unknown): Promise<string> {
-  if (error instanceof UserFacingError) {
-    return error.message;
-  }
-  if (isStorageLow(await files.getFreeByteCount())) {
-    return 'The phone’s storage is full. Free up some space and try again.';
-  }
-  return `Try again. The phone reported: ${truncateText(String(error), MAX_ERROR_TEXT_LENGTH)}`;
 }

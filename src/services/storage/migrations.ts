@@ -56,7 +56,7 @@ export const MIGRATIONS: readonly string[] = [
     height INTEGER NOT NULL,
     status TEXT NOT NULL,
     failureMessage TEXT,
-    cameraFileUri TEXT,
+    cameraFilePath TEXT,
     isRestampQueued INTEGER NOT NULL,
     renderAttemptCount INTEGER NOT NULL,
     addressStatus TEXT NOT NULL,
@@ -67,6 +67,7 @@ export const MIGRATIONS: readonly string[] = [
     searchText TEXT NOT NULL,
     logoUri TEXT,
     stampedText TEXT,
+    quality TEXT NOT NULL,
     templateId TEXT NOT NULL,
     templateSnapshot TEXT NOT NULL,
     CHECK (status <> 'complete' OR stampedUri IS NOT NULL)

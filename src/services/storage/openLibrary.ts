@@ -30,6 +30,7 @@ export async function openLibrary(
     PRAGMA journal_mode = WAL;
     PRAGMA synchronous = FULL;
     PRAGMA foreign_keys = ON;
+    PRAGMA secure_delete = ON;
   `);
 
   if (schemaVersion < migrations.length) {

@@ -2,7 +2,7 @@ import type { SqlExecutor } from '@/types/database.types';
 import type { PhotoFilter, PhotoSummary } from '@/types/photo.types';
 import { splitSearchTerms } from '@/utils/text';
 
-import { joinConditions, selectColumn, selectValue, type SqlCondition } from './sql';
+import { IN_JSON_LIST, joinConditions, selectColumn, selectValue, type SqlCondition } from './sql';
 
 function buildFilterCondition({ projectId, dayRange, searchText = '' }: PhotoFilter): SqlCondition {
   const conditions: SqlCondition[] = splitSearchTerms(searchText).map((term) => ({
@@ -92,4 +92,10 @@ export function listRecentNotes(
      WHERE note <> '' GROUP BY note ORDER BY max(capturedAt) DESC LIMIT ?`,
     [projectId, limit],
   );
+}
+
+export function countPhotosById(executor: SqlExecutor, photoIds: string[]): Promise<number> {
+  return selectValue(executor, `SELECT count(*) FROM photos WHERE id ${IN_JSON_LIST}`, [
+    JSON.stringify(photoIds),
+  ]);
 }

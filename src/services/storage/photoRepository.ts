@@ -47,13 +47,14 @@ export const photoTable = defineTable<Photo>({
     stampedText: 'plain',
     status: 'plain',
     failureMessage: 'plain',
-    cameraFileUri: 'plain',
+    cameraFilePath: 'plain',
     isRestampQueued: 'boolean',
     renderAttemptCount: 'plain',
     addressStatus: 'plain',
     weatherStatus: 'plain',
     isWeatherRequested: 'boolean',
     lookupAttemptCount: 'plain',
+    quality: 'plain',
     templateId: 'plain',
     templateSnapshot: 'json',
   },
@@ -116,15 +117,17 @@ export async function deletePhotoRows(
   transaction: SqlExecutor,
   photoIds: readonly string[],
 ): Promise<StoragePath[]> {
-  type DeletedRow = StampedPaths & { originalUri: StoragePath; logoUri: StoragePath | null };
+  type DeletedRow = StampedPaths &
+    Pick<Photo, 'originalUri' | 'cameraFilePath'> & { logoUri: StoragePath | null };
   const deletedRows = await transaction.selectRows<DeletedRow>(
     `DELETE FROM photos WHERE id ${IN_JSON_LIST}
-     RETURNING originalUri, stampedUri, previewUri, thumbnailUri, logoUri`,
+     RETURNING originalUri, cameraFilePath, stampedUri, previewUri, thumbnailUri, logoUri`,
     [JSON.stringify(photoIds)],
   );
   const logoPaths = deletedRows.map((row) => row.logoUri);
   return [
     ...deletedRows.flatMap((row) => [row.originalUri, ...listStampedPaths(row)]),
+    ...deletedRows.flatMap((row) => row.cameraFilePath ?? []),
     ...(await filterUnusedLogos(transaction, logoPaths)),
   ];
 }

@@ -42,7 +42,7 @@ function findContentProblem(bytes: Uint8Array): string | null {
   return isComplete ? null : 'is cut off';
 }
 
-function createRefusal(pickedFile: PickedFile, problem: string): UserFacingError {
+function createValidationError(pickedFile: PickedFile, problem: string): UserFacingError {
   const sizeLimit = formatByteCount(MAX_LOGO_BYTE_COUNT);
   return new UserFacingError(
     `“${pickedFile.name}” ${problem}. Choose a PNG or JPEG under ${sizeLimit}.`,
@@ -55,7 +55,7 @@ async function readPickedFile(files: FileStorage, pickedFile: PickedFile): Promi
   try {
     const byteCount = (await files.getByteCount(temporaryPath)) ?? 0;
     if (byteCount >= MAX_LOGO_BYTE_COUNT) {
-      throw createRefusal(pickedFile, `is ${formatByteCount(byteCount)}`);
+      throw createValidationError(pickedFile, `is ${formatByteCount(byteCount)}`);
     }
     return await files.readBytes(temporaryPath);
   } finally {
@@ -84,7 +84,7 @@ export async function importLogo(
   const bytes = await readPickedFile(files, pickedFile);
   const problem = findContentProblem(bytes);
   if (problem) {
-    throw createRefusal(pickedFile, problem);
+    throw createValidationError(pickedFile, problem);
   }
   const pngBytes = convertToPng(bytes);
   const logoPath = createLogoPath();

@@ -25,7 +25,7 @@ export function createPreviewContent(style: StampStyle): StampContent {
     headingDeg: 47,
     isHeadingMagnetic: false,
     tiltDeg: 0,
-    address: '12 Example Street',
+    address: '4400 Forbes Avenue, Pittsburgh',
     weatherText: 'Clear',
     tempC: 18,
     nearestPlace: { name: 'Bloomfield', distanceM: 1600, bearingDeg: 175 },

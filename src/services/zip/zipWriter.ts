@@ -3,14 +3,14 @@ import JSZip from 'jszip';
 import type { FileStorage, StoragePath } from '@/types/file.types';
 import type { CaptureTime } from '@/types/photo.types';
 import { mergeAdjacentViews } from '@/utils/bytes';
-import { getCaptureTime, shiftToLocalTime } from '@/utils/localTime';
+import { shiftToLocalTime } from '@/utils/localTime';
 
 /** jszip does not write ZIP64, so it is limited to the 16-bit entry count. */
 export const MAX_ZIP_ENTRY_COUNT = 65_534;
 
 export interface ZipInput {
   name: string;
-  /** The default is the current time. */
+  /** The default is the current time in UTC. */
   modifiedAt?: CaptureTime;
   /** Called in entry order, after the previous entry's read has finished. */
   readBytes: () => Promise<Uint8Array>;
@@ -24,10 +24,13 @@ export interface ZipInput {
 function createEntryEncoder(entries: ZipInput[]) {
   const zip = new JSZip();
   const inputResolvers: ((bytes: Uint8Array) => void)[] = [];
-  for (const { name, modifiedAt = getCaptureTime(new Date()) } of entries) {
+  for (const { name, modifiedAt } of entries) {
     const input = new Promise<Uint8Array>((resolve) => inputResolvers.push(resolve));
     // jszip writes a date's UTC fields, which readers interpret as local time.
-    zip.file(name, input, { date: shiftToLocalTime(modifiedAt), createFolders: false });
+    zip.file(name, input, {
+      date: modifiedAt && shiftToLocalTime(modifiedAt),
+      createFolders: false,
+    });
   }
   if (Object.keys(zip.files).length !== entries.length) {
     throw new Error('ZIP entry names must be unique');

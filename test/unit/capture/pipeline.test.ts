@@ -1,4 +1,4 @@
-import { releaseShutter } from '@/services/capture/shutter';
+import { capturePhoto } from '@/services/capture/shutter';
 import { setGalleryCopyEnabled, updateSettings } from '@/services/settings/settingsEditing';
 import { updateStamps } from '@/services/stamping/restamp';
 import { readSettings } from '@/services/storage/settingsRepository';
@@ -15,7 +15,7 @@ beforeEach(async () => {
 });
 
 function pressShutter(takePicture, getReadings = () => PITTSBURGH_READINGS) {
-  return releaseShutter(app.services, { takePicture }, getReadings, app.createTarget());
+  return capturePhoto(app.services, { takePicture }, getReadings, app.createTarget());
 }
 
 function failNextCall(methodName) {

@@ -37,12 +37,22 @@ test('waits until 1.5 s after the last shutter press', async () => {
 });
 
 test('a photo that waits for its lookups does not block the next', async () => {
-  queue.enqueuePhoto('a', waitForDuration(4000));
+  queue.enqueueCapture('a', waitForDuration(4000));
   queue.enqueuePhoto('b');
 
   await jest.runAllTimersAsync();
 
   expect(startedPhotoIds).toEqual(['b', 'a']);
+});
+
+test('a new photo goes ahead of waiting re-stamps', async () => {
+  queue.enqueuePhoto('a');
+  queue.enqueuePhoto('b');
+  queue.enqueueCapture('c', Promise.resolve());
+
+  await jest.runAllTimersAsync();
+
+  expect(startedPhotoIds).toEqual(['a', 'c', 'b']);
 });
 
 test('merges requests for a photo whose job has not started', async () => {

@@ -2,25 +2,20 @@ import { PDFDocument } from 'pdf-lib';
 
 import { deleteExportJob, hasExportFiles, rebuildExport } from '@/services/export/exportJobs';
 import { deletePhotos } from '@/services/photo/photoDeletion';
+import { updateStamps } from '@/services/stamping/restamp';
 import { exportJobTable } from '@/services/storage/exportJobRepository';
+import { waitForDuration } from '@/utils/scheduling';
 
 import { insertLargeLibrary } from '../../../dev/standIns/largeLibrary';
 import { createTaskControl, NO_FIX } from '../../support/fixtures';
 import { parseCsv, parseZip } from '../../support/parsers';
-import { launchApp } from '../../support/testApp';
+import { launchApp, runBeforeNextCall } from '../../support/testApp';
 
 let app;
 
 beforeEach(async () => {
-  app = await launchApp({ printer: { printToFile: jest.fn(printBlankPages) } });
+  app = await launchApp();
 });
-
-/** The browser tests print with Chromium; these need only the page count. */
-async function printBlankPages(html) {
-  const document = await PDFDocument.create();
-  html.match(/class="page"/g).forEach(() => document.addPage());
-  return app.createTemporaryFile(await document.save());
-}
 
 const listJobs = () => exportJobTable.selectRecords(app.services.database, '');
 const listCacheFiles = () => app.listFiles().filter((path) => path.startsWith('cache/'));
@@ -68,6 +63,29 @@ test('an export names the photos that it left out', async () => {
     { photoNumber: 2, reason: 'failed to save' },
     { photoNumber: 3, reason: 'the picture file is missing' },
   ]);
+});
+
+test('a re-stamp requested during an export waits for it', async () => {
+  const { id } = await app.takePhoto();
+  let restamp;
+  runBeforeNextCall(app.services.files, 'openWriter', () => {
+    restamp = updateStamps(app.services, [id]);
+    return Promise.race([restamp, waitForDuration(500)]);
+  });
+
+  const { bytes } = await app.exportProject('zip');
+
+  expect(Object.keys(parseZip(bytes))).toHaveLength(1);
+  await restamp;
+});
+
+test('a photo deleted during an export does not survive in its file', async () => {
+  const { id } = await app.takePhoto();
+  runBeforeNextCall(app.services.printer, 'printToFile', () => deletePhotos(app.services, [id]));
+
+  await expect(app.exportProject('pdf')).rejects.toThrow('deleted during the export');
+
+  expect(app.listFiles()).toEqual([]);
 });
 
 test('progress counts each written photo', async () => {

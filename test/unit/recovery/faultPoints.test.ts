@@ -23,6 +23,8 @@ const OPERATIONS = [
   {
     name: 'capture',
     photoCounts: [2, 3],
+    // Only a crash before the original is stored may lose the shot.
+    photoCountsAfterError: [3],
     keepsOriginals: true,
     runOperation: ({ app }) => app.startCapture(),
   },
@@ -57,18 +59,12 @@ const OPERATIONS = [
     keepsOriginals: false,
     runOperation: ({ app, projectId }) => deleteProject(app.services, projectId),
   },
-  {
-    name: 'CSV export',
+  ...['csv', 'zip', 'pdf', 'archive'].map((format) => ({
+    name: `${format} export`,
     photoCounts: [2],
     keepsOriginals: true,
-    runOperation: ({ app, projectId }) => app.exportProject('csv', { projectId }),
-  },
-  {
-    name: 'ZIP export',
-    photoCounts: [2],
-    keepsOriginals: true,
-    runOperation: ({ app, projectId }) => app.exportProject('zip', { projectId }),
-  },
+    runOperation: ({ app, projectId }) => app.exportProject(format, { projectId }),
+  })),
   {
     name: 'restore',
     photoCounts: [2, 4],
@@ -101,7 +97,9 @@ async function runWithFault({ runOperation }, archiveBytes, fault) {
   return { writeNames: injector.writeNames, storedOriginals, app: await app.relaunchApp() };
 }
 
-async function listViolations({ app, storedOriginals }, { photoCounts, keepsOriginals }) {
+async function listViolations({ app, storedOriginals }, operation, mode) {
+  const { keepsOriginals, photoCountsAfterError = operation.photoCounts } = operation;
+  const photoCounts = mode === 'error' ? photoCountsAfterError : operation.photoCounts;
   const photos = await app.listPhotos();
   const jobs = await exportJobTable.selectRecords(app.services.database, '');
   const storedPaths = app.listFiles();
@@ -133,20 +131,24 @@ async function listViolations({ app, storedOriginals }, { photoCounts, keepsOrig
 }
 
 describe.each(['crash', 'error'])('the next launch after an injected %s at any write', (mode) => {
-  test.each(OPERATIONS)('of a $name finds the library whole', async (operation) => {
-    const archiveBytes = await createForeignArchive();
-    const { writeNames } = await runWithFault(operation, archiveBytes, null);
-    expect(writeNames.length).toBeGreaterThanOrEqual(4);
+  test.each(OPERATIONS)(
+    'of a $name finds the library whole',
+    async (operation) => {
+      const archiveBytes = await createForeignArchive();
+      const { writeNames } = await runWithFault(operation, archiveBytes, null);
+      expect(writeNames.length).toBeGreaterThanOrEqual(4);
 
-    const failures = [];
-    for (const [writeIndex, writeName] of writeNames.entries()) {
-      const outcome = await runWithFault(operation, archiveBytes, { mode, writeIndex });
-      const violations = await listViolations(outcome, operation);
-      failures.push(
-        ...violations.map((violation) => `write ${writeIndex} (${writeName}): ${violation}`),
-      );
-    }
+      const failures = [];
+      for (const [writeIndex, writeName] of writeNames.entries()) {
+        const outcome = await runWithFault(operation, archiveBytes, { mode, writeIndex });
+        const violations = await listViolations(outcome, operation, mode);
+        failures.push(
+          ...violations.map((violation) => `write ${writeIndex} (${writeName}): ${violation}`),
+        );
+      }
 
-    expect(failures).toEqual([]);
-  });
+      expect(failures).toEqual([]);
+    },
+    300_000,
+  );
 });

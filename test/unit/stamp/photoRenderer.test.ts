@@ -28,7 +28,7 @@ async function renderPhoto({ content = {}, style = createStyle(), ...overrides }
     fonts: await loadStampFonts(nodeAssets),
     logoBytes: null,
     jpegQuality: 88,
-    waitForTurn: async () => undefined,
+    yieldToUi: async () => undefined,
     ...overrides,
   });
 }

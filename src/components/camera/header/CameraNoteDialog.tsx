@@ -42,6 +42,7 @@ export function CameraNoteDialog({
     <Dialog
       title="Label the next photos"
       onClose={onClose}
+      onSystemBack={() => error === undefined && applyNote(normalizedNote)}
       confirmButton={{
         label: 'Save',
         disabled: error !== undefined,

@@ -21,10 +21,6 @@ import { ZoomButtons } from './ZoomButtons';
 /** Spreading the fingers to twice their distance covers this much of the zoom range. */
 const ZOOM_PER_DOUBLING = 0.2;
 
-const pinchGesture = Gesture.Pinch()
-  .runOnJS(true)
-  .onChange(({ scaleChange }) => changeZoom(Math.log2(scaleChange) * ZOOM_PER_DOUBLING));
-
 interface ViewfinderProps {
   setup: CaptureSetup;
   isActive: boolean;
@@ -38,6 +34,10 @@ export function Viewfinder({ setup, isActive, cameraRef, level }: ViewfinderProp
   const isExposing = useIsExposing();
   // iOS crops the photo to the preview's shape, so the frame is exactly 3:4 on any screen.
   const frameSize = regionSize && fitSize(PORTRAIT_PHOTO_SIZE, regionSize);
+  const pinchGesture = Gesture.Pinch()
+    .runOnJS(true)
+    .onChange(({ scaleChange }) => changeZoom(Math.log2(scaleChange) * ZOOM_PER_DOUBLING));
+
   return (
     <GestureDetector gesture={pinchGesture}>
       <View

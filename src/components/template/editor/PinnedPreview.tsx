@@ -19,9 +19,8 @@ export function PinnedPreview({ stampStyle }: { stampStyle: StampStyle }) {
   const [isLandscape, setIsLandscape] = useState(false);
   const { size: regionSize, handleLayout } = useMeasuredSize();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const height =
-    useWindowDimensions().height *
-    (isKeyboardVisible ? HEIGHT_FRACTION_WITH_KEYBOARD : HEIGHT_FRACTION);
+  const heightFraction = isKeyboardVisible ? HEIGHT_FRACTION_WITH_KEYBOARD : HEIGHT_FRACTION;
+  const height = Math.round(useWindowDimensions().height * heightFraction);
   // A slider stays responsive when the preview cannot keep up with every step.
   const deferredStyle = useDeferredValue(stampStyle);
 

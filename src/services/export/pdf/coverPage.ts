@@ -33,7 +33,7 @@ export function createCoverPage(context: PartContext, logoPath: StoragePath | nu
     { label: 'Part', text: partCount > 1 ? `${partNumber} of ${partCount}` : '' },
     { label: 'Left out', text: formatSkippedPhotos(context) },
     { label: 'Taken', text: formatDateSpan(photos) },
-    { label: 'Report date', text: formatDay(getToday()) },
+    { label: 'Report date', text: formatDay(getToday(context.services.getUtcOffsetMin())) },
   ];
   const description =
     project.description.split('\n').length > MAX_DESCRIPTION_PARAGRAPH_COUNT

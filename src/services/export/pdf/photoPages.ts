@@ -3,7 +3,7 @@ import { listPhotoDetails } from '@/services/photo/photoDetails';
 import { getStampedPath } from '@/services/storage/photoRepository';
 import type { ExportOptions } from '@/types/export.types';
 import type { Photo } from '@/types/photo.types';
-import { splitIntoChunks } from '@/utils/arrays';
+import { splitIntoChunks, sumValues } from '@/utils/arrays';
 import { EXTERNAL_SOURCE_MARK, formatCaptureTime } from '@/utils/format/readings';
 import { type Markup, markup } from '@/utils/markup';
 
@@ -24,6 +24,9 @@ const INLINE_NOTE_LIMITS = {
   4: { lineWidthEm: BODY_WIDTH_EM / 2, lineCount: 4 },
 };
 
+/** A table with more text than this is set smaller, so that it fits beside its photo. */
+const DENSE_TABLE_CHARACTER_COUNT = 300;
+
 function hasLongNote({ note }: Photo, { photosPerPage }: ExportOptions): boolean {
   const { lineWidthEm, lineCount } = INLINE_NOTE_LIMITS[photosPerPage];
   return estimateLines(note, lineWidthEm).length > lineCount;
@@ -41,17 +44,19 @@ export function renderPhotoFrame(images: InlineImages, photo: Photo): Markup {
 }
 
 function renderPhotoCell(images: InlineImages, photo: Photo, { project, options }: PartContext) {
+  const details = listPhotoDetails(photo, project);
+  const isDense = sumValues(details, ({ text }) => text.length) > DENSE_TABLE_CHARACTER_COUNT;
   // The hash has a line of its own, so that it is not broken and can be searched for.
   const hash = markup`<p class="hint hash">Original SHA-256 <span>${photo.originalSha256}</span></p>`;
   const note = hasLongNote(photo, options)
     ? markup`<p class="hint">The note on this photo follows this page.</p>`
     : photo.note && markup`<p class="text" dir="auto">${photo.note}</p>`;
 
-  return markup`<section>
+  return markup`<section class="${isDense && 'dense'}">
     ${renderPhotoCaption(photo)}
     <div class="evidence">
       ${renderPhotoFrame(images, photo)}
-      ${options.includesMetadataTables && renderDetailTable(listPhotoDetails(photo, project))}
+      ${options.includesMetadataTables && renderDetailTable(details)}
     </div>
     ${options.includesMetadataTables && hash}
     ${note}

@@ -63,5 +63,6 @@ th { width: 9.5em; padding-right: 0.6em; color: ${palette.secondaryOnLight}; fon
 .per-page-2 table { flex: 1; align-self: flex-start; font-size: 0.85em; }
 .per-page-4 { grid-template-columns: repeat(2, minmax(0, 1fr)); font-size: 0.9em; }
 .per-page-4 table { font-size: 0.85em; }
+.per-page-2 .dense table, .per-page-4 .dense table { font-size: 0.7em; }
 .per-page-2 th, .per-page-4 th { width: 7.4em; }
 `;

@@ -9,7 +9,7 @@ import type { ReportPage } from './reportPage';
 
 const CELLS_PER_PAGE = 4;
 
-/** Shows each retake among `photos` beside the earlier photo that it repeats. */
+/** Shows each retake among `photos` beside the earlier photo that it repeats, if the project has it. */
 export async function createRetakePages(
   executor: SqlExecutor,
   photos: Photo[],
@@ -19,7 +19,7 @@ export async function createRetakePages(
 
   const cells = photos.flatMap((retake) => {
     const earlierPhoto = earlierPhotos.find(({ id }) => id === retake.retakeOfPhotoId);
-    if (earlierPhoto?.status !== 'complete') {
+    if (earlierPhoto?.status !== 'complete' || earlierPhoto.projectId !== retake.projectId) {
       return [];
     }
     return [
