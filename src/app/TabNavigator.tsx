@@ -27,6 +27,7 @@ export function TabNavigator() {
     <Tab.Navigator
       screenOptions={({ route }) => ({
         headerShown: false,
+        tabBarAllowFontScaling: false,
         tabBarAccessibilityLabel: route.name,
         tabBarActiveTintColor: palette.sky,
         tabBarActiveBackgroundColor: palette.cardFill,

@@ -6,7 +6,7 @@ const DURATIONS_MS: Record<Notice['severity'], number> = {
   success: 2500,
   info: 4000,
   warning: 6000,
-  error: 8000,
+  error: 6000,
 };
 
 export const useToastStore = create<{ notice: Notice | null }>(() => ({ notice: null }));

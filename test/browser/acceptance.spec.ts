@@ -12,7 +12,7 @@ import {
   test,
 } from './support/fixtures';
 
-test.use({ deviceScaleFactor: 2 });
+test.use({ deviceScaleFactor: 3 });
 
 test('1. a fresh install shows only "Unsorted", with the empty-state hint', async ({ app }) => {
   await expect(app.getButton(/\d photos/)).toHaveAccessibleName('Unsorted, 0 photos');
@@ -38,7 +38,7 @@ test('3. a photo shows coordinates, accuracy, time, heading and altitude in orde
   await app.setDevState({ lookups: 'fail' });
   await app.tapButton('Open camera');
   await expect(getLiveStamp(app)).toHaveAccessibleName(
-    'Live stamp: 40.446195, -79.948862; ±4 m; 2027-01-07 14:32 -05:00; 47° NE; Alt 281 m; Unsorted',
+    'Live stamp: 40.446195, -79.948862; ±4 m; 2027-01-07 14:32 -05:00; 47° NE; Alt 281 m',
   );
 
   const { difference } = await compareShotWithViewfinder(app);

@@ -12,6 +12,17 @@ test('an empty project has nothing to export', async ({ app }) => {
   await expect(app.getButton('Create and share')).toBeDisabled();
 });
 
+test('the site plan lists a position of low accuracy instead of drawing it', async ({ app }) => {
+  await app.createProject('Bridge 12');
+  await app.takePhotos({}, { location: { lat: 40.46, lon: -79.95, accuracyM: 1800 } });
+  await app.tapButton('Export');
+  await app.toggleSwitch('Site plan');
+
+  const [, planPage] = await readPdfPages((await app.exportFormat('PDF')).bytes);
+
+  expect(planPage).toMatch(/\b10 m.*Photo 2: not shown,\s+low\s+accuracy/s);
+});
+
 test.describe('a project with three photos', () => {
   test.beforeEach(async ({ app }) => {
     await app.createProject('Bridge 12');

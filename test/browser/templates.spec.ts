@@ -34,6 +34,17 @@ test('a picked logo is burnt into the next photo', async ({ app }) => {
   expect(getMaxDifference(await readPixel(bytes, 0.1, 0.08), [255, 0, 0])).toBeLessThan(10);
 });
 
+test('a retake starts with the template of the earlier photo', async ({ app }) => {
+  await app.tapButton('Save');
+  await openCameraWithTemplate(app, 'ACME');
+  await app.takePhoto();
+  await app.tapButton('Last photo');
+
+  await app.tapButton('Retake from the same spot');
+
+  await expect(app.getButton('Template: ACME')).toBeVisible();
+});
+
 test('a refused logo names the cause and leaves the old logo', async ({ app, page }) => {
   await pickLogo(app);
   await expect(app.getButton('Remove logo')).toBeVisible();

@@ -47,7 +47,7 @@ export function ExportResult({
         ))}
         {parts.map((part, index) => (
           <View key={part.path} style={sharedStyles.row}>
-            <AppText variant="secondary" style={sharedStyles.fill}>
+            <AppText variant="secondary" numberOfLines={2} style={sharedStyles.fill}>
               {getBaseName(part.path)}
             </AppText>
             <Button

@@ -28,7 +28,9 @@ function describeResult({
 export function RestoreControl() {
   const services = useServices();
   const { runAction } = useAction();
-  const { state, startTask, cancelTask } = useCancellableTask<RestoreResult>();
+  const { state, startTask, cancelTask } = useCancellableTask<RestoreResult>(
+    'The restore was cancelled.',
+  );
 
   async function pickAndRestore() {
     const pickedFiles = await services.filePicker.pickArchives();

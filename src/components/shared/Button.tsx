@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { palette, radii, spacing } from '@/theme/theme';
+import { COMPACT_FONT_SCALE, palette, radii, spacing } from '@/theme/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -38,7 +38,12 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={content} />}
       {!isBusy && icon && <Icon name={icon} color={content} />}
-      <AppText variant="label" color={content} style={styles.label}>
+      <AppText
+        variant="label"
+        color={content}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

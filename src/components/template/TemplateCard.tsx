@@ -39,19 +39,19 @@ export function TemplateCard({
       <Touchable
         aria-label={`${name}, edit template`}
         onPress={() => navigation.navigate('TemplateEditor', { templateId: id })}
-        style={sharedStyles.row}
+        style={sharedStyles.stack}
       >
-        <View aria-hidden style={styles.preview}>
-          <TemplatePreview stampStyle={template} size={PREVIEW_SIZE} />
+        <AppText variant="cardTitle">{name}</AppText>
+        <View style={sharedStyles.row}>
+          <View aria-hidden style={styles.preview}>
+            <TemplatePreview stampStyle={template} size={PREVIEW_SIZE} />
+          </View>
+          <View style={sharedStyles.fill}>
+            <AppText variant="secondary">{LAYOUT_LABELS[template.layout]}</AppText>
+            <AppText variant="secondary">{template.fontFamily}</AppText>
+          </View>
+          <Icon name="chevron-right" />
         </View>
-        <View style={sharedStyles.fill}>
-          <AppText variant="cardTitle" numberOfLines={3}>
-            {name}
-          </AppText>
-          <AppText variant="secondary">{LAYOUT_LABELS[template.layout]}</AppText>
-          <AppText variant="secondary">{template.fontFamily}</AppText>
-        </View>
-        <Icon name="chevron-right" />
       </Touchable>
       <View style={[sharedStyles.row, styles.actions]}>
         {isDefault ? (

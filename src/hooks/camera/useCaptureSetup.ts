@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { useLiveQuery } from '@/hooks/shared/useLiveQuery';
 import { updateSettings } from '@/services/settings/settingsEditing';
-import { listPhotoSummaries } from '@/services/storage/photoQueries';
+import { findNewestPhoto } from '@/services/storage/photoQueries';
 import { countPendingPhotos, photoTable } from '@/services/storage/photoRepository';
 import { projectTable } from '@/services/storage/projectRepository';
 import { templateTable } from '@/services/storage/templateRepository';
@@ -29,7 +29,7 @@ export function useCaptureSetup({
   const services = useServices();
   const lastProjectId = useSetting('lastProjectId');
   const defaultTemplateId = useSetting('defaultTemplateId');
-  const templateId = useCameraStore((state) => state.templateId) ?? defaultTemplateId;
+  const selectedTemplateId = useCameraStore((state) => state.templateId);
   const [projectId, selectProject] = useState(initialProjectId ?? lastProjectId);
 
   useEffect(() => startCameraSession(), []);
@@ -41,20 +41,27 @@ export function useCaptureSetup({
 
   const query = useLiveQuery<CaptureSetup>(
     useCallback(
-      async (executor) => ({
-        project: await projectTable.getRecord(executor, projectId),
-        template: await templateTable.getRecord(executor, templateId),
-        retakeOfPhoto: retakeOfPhotoId
+      async (executor) => {
+        const retakeOfPhoto = retakeOfPhotoId
           ? await photoTable.findRecord(executor, retakeOfPhotoId)
-          : null,
-        lastPhoto: (await listPhotoSummaries(executor, { projectId }, 1))[0],
-        pendingPhotoCount: await countPendingPhotos(executor),
-      }),
-      [projectId, retakeOfPhotoId, templateId],
+          : null;
+        // A retake is stamped like the earlier photo, unless that template has been deleted.
+        const templateId = selectedTemplateId ?? retakeOfPhoto?.templateId ?? defaultTemplateId;
+        const template = await templateTable.findRecord(executor, templateId);
+        return {
+          retakeOfPhoto,
+          project: await projectTable.getRecord(executor, projectId),
+          template: template ?? (await templateTable.getRecord(executor, defaultTemplateId)),
+          lastPhoto: await findNewestPhoto(executor, projectId),
+          pendingPhotoCount: await countPendingPhotos(executor),
+        };
+      },
+      [defaultTemplateId, projectId, retakeOfPhotoId, selectedTemplateId],
     ),
   );
 
   // The ids change at once, while the query still holds the previous project and template.
+  const templateId = selectedTemplateId ?? query.data?.template.id ?? defaultTemplateId;
   const target = { projectId, templateId, retakeOfPhotoId: retakeOfPhotoId ?? null };
   return { query, target, selectProject };
 }

@@ -5,6 +5,7 @@ import { useAsyncValue } from '@/hooks/shared/useAsyncValue';
 import { createInitialAnnotations } from '@/services/capture/pendingPhoto';
 import { findNearestPlace } from '@/services/places/nearestPlace';
 import { buildStampLines, isFieldVisible } from '@/services/stamp/stampLines';
+import { getProjectContent } from '@/services/stamping/photoStampText';
 import { useCameraStore } from '@/stores/cameraStore';
 import type { NearestPlace } from '@/types/photo.types';
 import type { Project } from '@/types/project.types';
@@ -33,8 +34,7 @@ export function useLiveStampLines(project: Project, style: StampStyle): StampLin
       ...createInitialAnnotations(note, style),
       nearestPlace,
       photoNumber: project.nextPhotoNumber,
-      projectName: project.name,
-      siteRef: project.siteRef,
+      ...getProjectContent(project),
     };
     return JSON.stringify(content ? buildStampLines(content, style) : []);
   });

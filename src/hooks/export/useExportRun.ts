@@ -3,13 +3,12 @@ import { useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAction } from '@/hooks/shared/useAction';
 import { useCancellableTask } from '@/hooks/shared/useCancellableTask';
-import { shareExportPart } from '@/services/export/exportJobs';
+import { shareExportPart } from '@/services/export/exportFiles';
+import { hasPictures } from '@/services/export/exportFormats';
 import { listOutdatedPhotoIds, updateStamps } from '@/services/stamping/restamp';
-import type { ExportFormat, ExportJob, ExportPart, ExportRequest } from '@/types/export.types';
+import type { ExportJob, ExportPart, ExportRequest } from '@/types/export.types';
 import type { TaskControl } from '@/types/task.types';
 import { rejectOnAbort } from '@/utils/cancellation';
-
-const FORMATS_WITH_STAMPS: ExportFormat[] = ['pdf', 'zip', 'kmz', 'archive'];
 
 interface StampQuestion {
   photoCount: number;
@@ -21,7 +20,9 @@ export type ExportRun = ReturnType<typeof useExportRun>;
 export function useExportRun() {
   const services = useServices();
   const { runAction } = useAction();
-  const { state, startTask, cancelTask, clearOutcome } = useCancellableTask<ExportJob>();
+  const { state, startTask, cancelTask, clearOutcome } = useCancellableTask<ExportJob>(
+    'The export was cancelled.',
+  );
   const [stampQuestion, setStampQuestion] = useState<StampQuestion | null>(null);
 
   function askToUpdateStamps(photoCount: number, signal: AbortSignal): Promise<boolean> {
@@ -35,7 +36,7 @@ export function useExportRun() {
     { format, photoIds }: ExportRequest,
     { signal }: TaskControl,
   ) {
-    if (!FORMATS_WITH_STAMPS.includes(format)) {
+    if (!hasPictures(format)) {
       return;
     }
     const outdatedIds = await rejectOnAbort(listOutdatedPhotoIds(services, photoIds), signal);

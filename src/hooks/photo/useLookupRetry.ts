@@ -18,7 +18,7 @@ export function useLookupRetry(photo: Photo) {
   async function retryAndReport() {
     const { failedKinds } = await retryLookups(services, photo.id, kinds);
     if (failedKinds.length > 0) {
-      const message = `The ${failedKinds.join(' and ')} could not be looked up. You can type it in instead.`;
+      const message = `The ${failedKinds.join(' and ')} could not be looked up. Try again later, or type in the fields above.`;
       showToast({ severity: 'info', message });
     }
   }

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { explainFailure } from '@/services/storage/failureMessage';
+import { showToast } from '@/stores/toastStore';
 import type { TaskControl, TaskProgress } from '@/types/task.types';
 
 type TaskState<Result> =
@@ -11,7 +12,7 @@ type TaskState<Result> =
   | { phase: 'failed'; message: string };
 
 /** Runs one long task at a time with the screen kept on. Unmounting cancels it. */
-export function useCancellableTask<Result>() {
+export function useCancellableTask<Result>(cancellationMessage: string) {
   const { files, lifecycle } = useServices();
   const [state, setState] = useState<TaskState<Result>>({ phase: 'idle' });
   const controllerRef = useRef<AbortController>(null);
@@ -37,8 +38,12 @@ export function useCancellableTask<Result>() {
       setState({ phase: 'done', result });
       return result;
     } catch (error) {
-      const message = await explainFailure(files, error);
-      setState(signal.aborted ? { phase: 'idle' } : { phase: 'failed', message });
+      if (signal.aborted) {
+        setState({ phase: 'idle' });
+        showToast({ severity: 'info', message: cancellationMessage });
+      } else {
+        setState({ phase: 'failed', message: await explainFailure(files, error) });
+      }
       return null;
     } finally {
       controllerRef.current = null;

@@ -18,3 +18,7 @@ export const EXPORT_FORMATS: Record<ExportFormat, FormatDefinition> = {
   geojson: geoJsonFormat,
   archive: archiveFormat,
 };
+
+export function hasPictures(format: ExportFormat): boolean {
+  return EXPORT_FORMATS[format].getImagePath !== undefined;
+}

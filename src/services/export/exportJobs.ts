@@ -5,9 +5,10 @@ import { runFileTransaction } from '@/services/storage/fileTransaction';
 import { assertFreeSpace } from '@/services/storage/freeSpace';
 import { getExportDirectory } from '@/services/storage/paths';
 import { countPhotosById } from '@/services/storage/photoQueries';
+import { listUnfinishedPhotos } from '@/services/storage/photoRepository';
 import type { SqlExecutor } from '@/types/database.types';
-import type { ExportJob, ExportPart, ExportRequest } from '@/types/export.types';
-import type { AppServices, CoreServices, StorageServices } from '@/types/services.types';
+import type { ExportJob, ExportRequest } from '@/types/export.types';
+import type { AppServices } from '@/types/services.types';
 import type { TaskControl } from '@/types/task.types';
 import { rejectOnAbort } from '@/utils/cancellation';
 import { UserFacingError } from '@/utils/errors';
@@ -15,7 +16,8 @@ import { createId } from '@/utils/ids';
 import { normalizeLine } from '@/utils/text';
 import { getLengthError } from '@/utils/validation';
 
-import { EXPORT_FORMATS } from './exportFormats';
+import { deleteExportJob } from './exportFiles';
+import { hasPictures } from './exportFormats';
 import { writeExportParts } from './exportParts';
 import { type ExportPlan, planExport } from './exportPlan';
 
@@ -31,6 +33,17 @@ export function getReportTitleError(title: string): string | undefined {
   return getLengthError(normalizeLine(title), MAX_REPORT_TITLE_LENGTH);
 }
 
+/** A format without pictures waits only for photos that are still saving, not for re-stamps. */
+async function listAwaitedPhotoIds(executor: SqlExecutor, { format, photoIds }: ExportRequest) {
+  if (hasPictures(format)) {
+    return photoIds;
+  }
+  const unfinishedPhotos = await listUnfinishedPhotos(executor);
+  return unfinishedPhotos
+    .filter(({ id, status }) => status === 'pending' && photoIds.includes(id))
+    .map(({ id }) => id);
+}
+
 /** Pauses stamping during `build`, because a re-stamp would delete files that the plan refers to. */
 async function planAndBuild(
   services: AppServices,
@@ -38,7 +51,8 @@ async function planAndBuild(
   { signal }: TaskControl,
   build: (plan: ExportPlan) => Promise<ExportJob>,
 ): Promise<ExportJob> {
-  await rejectOnAbort(services.stampQueue.waitForPhotos(request.photoIds), signal);
+  const awaitedIds = await listAwaitedPhotoIds(services.database, request);
+  await rejectOnAbort(services.stampQueue.waitForPhotos(awaitedIds), signal);
   return services.stampQueue.runWhilePaused(async () => {
     const plan = await planExport(services, request);
     await assertFreeSpace(services.files, plan.estimatedByteCount);
@@ -118,21 +132,6 @@ export async function createExport(
   });
 }
 
-export function deleteExportJob(services: StorageServices, jobId: string): Promise<void> {
-  return runFileTransaction(services, {
-    async commitRows(transaction) {
-      await exportJobTable.deleteRecord(transaction, jobId);
-      return [getExportDirectory(jobId)];
-    },
-  });
-}
-
-/** The system may clear the cache at any time, so the job's row is not proof. */
-export async function hasExportFiles({ files }: StorageServices, job: ExportJob): Promise<boolean> {
-  const byteCounts = await Promise.all(job.parts.map((part) => files.getByteCount(part.path)));
-  return byteCounts.length > 0 && !byteCounts.includes(null);
-}
-
 /** Builds a past job again, from those of its photos that remain. */
 export async function rebuildExport(
   services: AppServices,
@@ -147,15 +146,4 @@ export async function rebuildExport(
     );
     return buildJobFiles(services, buildingJob, plan, control);
   });
-}
-
-export async function shareExportPart(
-  { files, shareSheet }: CoreServices,
-  job: ExportJob,
-  part: ExportPart,
-): Promise<void> {
-  if ((await files.getByteCount(part.path)) === null) {
-    throw new UserFacingError('This file is no longer on the phone. Make the export again.');
-  }
-  await shareSheet.shareFile(files.getUri(part.path), EXPORT_FORMATS[job.format].mimeType);
 }

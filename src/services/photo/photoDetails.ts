@@ -1,6 +1,6 @@
 import { STAMP_FIELD_LABELS } from '@/constants/template';
 import { formatFieldValues } from '@/services/stamp/stampLines';
-import { getStampContent } from '@/services/stamping/stampFreshness';
+import { getStampContent } from '@/services/stamping/photoStampText';
 import type { Photo, PhotoDetailRow } from '@/types/photo.types';
 import type { Project } from '@/types/project.types';
 import type { StampFieldKey } from '@/types/template.types';

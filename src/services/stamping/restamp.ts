@@ -8,7 +8,7 @@ import type { Project } from '@/types/project.types';
 import type { AppServices } from '@/types/services.types';
 import { UserFacingError } from '@/utils/errors';
 
-import { isStampOutdated } from './stampFreshness';
+import { isStampOutdated } from './photoStampText';
 
 function markRestampQueued(executor: SqlExecutor, photoIds: readonly string[]): Promise<void> {
   return executor.runStatement(

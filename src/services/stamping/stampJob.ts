@@ -14,7 +14,7 @@ import type { PhotoQuality } from '@/types/settings.types';
 import { UserFacingError } from '@/utils/errors';
 import { hasCoordinates } from '@/utils/geo';
 
-import { buildPhotoStampLines, serializeStampLines } from './stampFreshness';
+import { buildPhotoStampLines, serializeStampLines } from './photoStampText';
 import { storeRender } from './stampStorage';
 
 const JPEG_QUALITIES: Record<PhotoQuality, number> = { high: 88, max: 96 };

@@ -6,7 +6,7 @@ import type { Photo } from '@/types/photo.types';
 import type { StorageServices } from '@/types/services.types';
 import type { RenderedPhoto } from '@/types/stamp.types';
 
-import { buildPhotoStampLines, serializeStampLines } from './stampFreshness';
+import { buildPhotoStampLines, serializeStampLines } from './photoStampText';
 
 /**
  * Replaces the stamped files of `renderedPhoto`. Resolves to the updated photo, whose

@@ -99,3 +99,11 @@ export function countPhotosById(executor: SqlExecutor, photoIds: string[]): Prom
     JSON.stringify(photoIds),
   ]);
 }
+
+export async function findNewestPhoto(
+  executor: SqlExecutor,
+  projectId: string,
+): Promise<PhotoSummary | undefined> {
+  const [newestPhoto] = await listPhotoSummaries(executor, { projectId }, 1);
+  return newestPhoto;
+}

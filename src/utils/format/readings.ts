@@ -12,13 +12,17 @@ const LOW_ACCURACY_THRESHOLD_M = 100;
 export const FULL_DATE_FORMAT: DateFormat = 'yyyy-MM-dd HH:mm:ss';
 export const EXTERNAL_SOURCE_MARK = '(external source)';
 
+export function hasLowAccuracy({ accuracyM }: Readings): boolean {
+  return accuracyM !== null && accuracyM > LOW_ACCURACY_THRESHOLD_M;
+}
+
 /** The coordinates with their caveats, or the reason why there are none. */
 export function formatPosition(readings: Readings, format: CoordinateFormat): string {
   if (!hasCoordinates(readings)) {
     return readings.locationStatus === 'off' ? 'Location off' : 'No GPS';
   }
   const parts = [formatCoordinates(readings, format)];
-  if (readings.accuracyM !== null && readings.accuracyM > LOW_ACCURACY_THRESHOLD_M) {
+  if (hasLowAccuracy(readings)) {
     parts.push('(low accuracy)');
   }
   if (readings.isExternalSource) {

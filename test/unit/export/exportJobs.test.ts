@@ -1,6 +1,7 @@
 import { PDFDocument } from 'pdf-lib';
 
-import { deleteExportJob, hasExportFiles, rebuildExport } from '@/services/export/exportJobs';
+import { deleteExportJob, hasExportFiles } from '@/services/export/exportFiles';
+import { rebuildExport } from '@/services/export/exportJobs';
 import { deletePhotos } from '@/services/photo/photoDeletion';
 import { updateStamps } from '@/services/stamping/restamp';
 import { exportJobTable } from '@/services/storage/exportJobRepository';

@@ -65,8 +65,9 @@ describe.each([
   },
   {
     name: 'a move',
-    expectedText: 'Unsorted',
-    applyChange: () => movePhotos(app.services, [photo.id], app.unsortedId),
+    expectedText: 'Culvert',
+    applyChange: async () =>
+      movePhotos(app.services, [photo.id], (await app.createProject('Culvert')).id),
   },
   {
     name: 'a rename',

@@ -19,7 +19,7 @@ export function CameraFooter({
   return (
     <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.footer}>
       <View style={styles.side}>
-        <LastPhotoButton photo={setup.lastPhoto} />
+        <LastPhotoButton setup={setup} />
         <TemplateSwitch template={setup.template} />
       </View>
       <ShutterButton onPress={onShutterPress} />

@@ -1,9 +1,12 @@
 import { Thumbnail } from '@/components/shared/Thumbnail';
 import { Touchable } from '@/components/shared/Touchable';
+import { useServices } from '@/contexts/ServicesContext';
+import type { CaptureSetup } from '@/hooks/camera/useCaptureSetup';
+import { useAction } from '@/hooks/shared/useAction';
 import { useStackNavigation } from '@/hooks/shared/useStackNavigation';
+import { findNewestPhoto } from '@/services/storage/photoQueries';
 import { useIsExposing } from '@/stores/cameraStore';
 import { sizes } from '@/theme/theme';
-import type { PhotoSummary } from '@/types/photo.types';
 
 const STATUS_ICONS = {
   pending: 'hourglass-top',
@@ -11,20 +14,31 @@ const STATUS_ICONS = {
   complete: 'image',
 } as const;
 
-export function LastPhotoButton({ photo }: { photo: PhotoSummary | undefined }) {
+export function LastPhotoButton({ setup: { project, lastPhoto } }: { setup: CaptureSetup }) {
+  const { database } = useServices();
   const navigation = useStackNavigation();
+  const { runAction } = useAction();
   // Leaving the screen unmounts the camera, which would lose the picture being taken.
   const isExposing = useIsExposing();
+
+  async function openNewestPhoto() {
+    // Just after a shot, `lastPhoto` is still the previous photo.
+    const photo = await findNewestPhoto(database, project.id);
+    if (photo) {
+      navigation.navigate('PhotoDetail', { photoId: photo.id });
+    }
+  }
+
   return (
     <Touchable
       aria-label="Last photo"
-      disabled={!photo || isExposing}
-      onPress={() => photo && navigation.navigate('PhotoDetail', { photoId: photo.id })}
+      disabled={!lastPhoto || isExposing}
+      onPress={() => runAction(openNewestPhoto)}
     >
       <Thumbnail
-        path={photo?.thumbnailUri ?? null}
+        path={lastPhoto?.thumbnailUri ?? null}
         size={sizes.touchTarget}
-        fallbackIcon={photo && STATUS_ICONS[photo.status]}
+        fallbackIcon={lastPhoto && STATUS_ICONS[lastPhoto.status]}
       />
     </Touchable>
   );

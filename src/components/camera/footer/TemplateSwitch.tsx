@@ -21,7 +21,12 @@ export function TemplateSwitch({ template }: { template: TemplateRecord }) {
         style={styles.button}
       >
         <View style={styles.caption}>
-          <AppText {...TEXT_PROPS} variant="chip" color={palette.secondaryOnLight}>
+          <AppText
+            {...TEXT_PROPS}
+            allowFontScaling={false}
+            variant="chip"
+            color={palette.secondaryOnLight}
+          >
             Stamp
           </AppText>
           <Icon name="arrow-drop-down" color={palette.secondaryOnLight} size={18} />

@@ -9,8 +9,10 @@ const ZOOM_STEP = 0.1;
 export function ZoomButtons() {
   const canZoomIn = useCameraStore(({ zoom }) => zoom < 1);
   const canZoomOut = useCameraStore(({ zoom }) => zoom > 0);
+  // In this grip the screen's right edge is the bottom of the picture, where the stamp is.
+  const isStampOnRight = useCameraStore(({ sensors }) => sensors?.rotation === 270);
   return (
-    <View style={styles.column}>
+    <View style={[styles.column, isStampOnRight ? styles.left : styles.right]}>
       <IconButton
         label="Zoom in"
         icon="add"
@@ -32,7 +34,9 @@ export function ZoomButtons() {
 }
 
 const styles = StyleSheet.create({
-  column: { position: 'absolute', top: '36%', right: spacing.sm, gap: spacing.sm },
+  column: { position: 'absolute', top: '36%', gap: spacing.sm },
+  left: { left: spacing.sm },
+  right: { right: spacing.sm },
   button: {
     borderRadius: radii.control,
     backgroundColor: palette.offWhite,

@@ -1,6 +1,6 @@
 import { Callout } from '@/components/shared/Callout';
 import { useOriginalIntegrity } from '@/hooks/photo/useOriginalIntegrity';
-import { isStampOutdated } from '@/services/stamping/stampFreshness';
+import { isStampOutdated } from '@/services/stamping/photoStampText';
 import type { Photo } from '@/types/photo.types';
 import type { Project } from '@/types/project.types';
 

@@ -16,14 +16,14 @@ export function PhotoTextSection({ form }: { form: PhotoTextForm }) {
   return (
     <Section title="Text">
       <TextField label="Note" multiline {...form.getFieldProps('note')} />
+      <TextField label="Address" {...form.getFieldProps('address')} />
+      <TextField label="Weather" {...form.getFieldProps('weather')} />
       <TextField
         label="Custom text"
         placeholder="Up to three lines"
         multiline
         {...form.getFieldProps('customText')}
       />
-      <TextField label="Address" {...form.getFieldProps('address')} />
-      <TextField label="Weather" {...form.getFieldProps('weather')} />
       <AppText variant="secondary">
         An address or weather that you type is marked as entered.
       </AppText>

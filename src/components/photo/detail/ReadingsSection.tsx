@@ -13,7 +13,8 @@ const LOOKUP_STATUS_TEXTS = { pending: 'Looking up…', unavailable: 'Unavailabl
 
 function listRows(photo: Photo, project: Project): PhotoDetailRow[] {
   const rows = [
-    ...listPhotoDetails(photo, project, ['project', 'siteRef']),
+    { label: STAMP_FIELD_LABELS.project, text: project.name },
+    ...listPhotoDetails(photo, project, ['siteRef']),
     ...listPhotoDetails(photo, project),
   ];
   if (photo.addressStatus !== 'ok') {

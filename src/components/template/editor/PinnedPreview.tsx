@@ -17,6 +17,7 @@ const HEIGHT_FRACTION_WITH_KEYBOARD = 0.15;
 
 export function PinnedPreview({ stampStyle }: { stampStyle: StampStyle }) {
   const [isLandscape, setIsLandscape] = useState(false);
+  const [isEnlarged, setIsEnlarged] = useState(false);
   const { size: regionSize, handleLayout } = useMeasuredSize();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const heightFraction = isKeyboardVisible ? HEIGHT_FRACTION_WITH_KEYBOARD : HEIGHT_FRACTION;
@@ -28,12 +29,27 @@ export function PinnedPreview({ stampStyle }: { stampStyle: StampStyle }) {
     regionSize &&
     fitSize(isLandscape ? swapDimensions(PORTRAIT_PHOTO_SIZE) : PORTRAIT_PHOTO_SIZE, {
       width: regionSize.width - 2 * sizes.touchTarget,
-      height: regionSize.height - 2 * spacing.sm,
+      height: isEnlarged ? Infinity : regionSize.height - 2 * spacing.sm,
     });
+  // An enlarged preview is cropped to the edge that has the stamp.
+  const stampEdge = stampStyle.layout === 'top-left-block' ? 'flex-start' : 'flex-end';
 
   return (
-    <View onLayout={handleLayout} style={[sharedStyles.center, styles.region, { height }]}>
+    <View
+      onLayout={handleLayout}
+      style={[
+        sharedStyles.center,
+        styles.region,
+        { height, justifyContent: isEnlarged ? stampEdge : 'center' },
+      ]}
+    >
       {previewSize && <TemplatePreview stampStyle={deferredStyle} size={previewSize} />}
+      <IconButton
+        label={isEnlarged ? 'Show the whole preview' : 'Enlarge the preview'}
+        icon={isEnlarged ? 'zoom-out' : 'zoom-in'}
+        onPress={() => setIsEnlarged(!isEnlarged)}
+        style={styles.zoomButton}
+      />
       <IconButton
         label={isLandscape ? 'Preview in portrait' : 'Preview in landscape'}
         icon="screen-rotation"
@@ -45,6 +61,7 @@ export function PinnedPreview({ stampStyle }: { stampStyle: StampStyle }) {
 }
 
 const styles = StyleSheet.create({
-  region: { backgroundColor: palette.deepNavy },
+  region: { overflow: 'hidden', backgroundColor: palette.deepNavy },
+  zoomButton: { position: 'absolute', left: 0, bottom: 0 },
   flipButton: { position: 'absolute', right: 0, bottom: 0 },
 });

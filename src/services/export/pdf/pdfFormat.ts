@@ -18,11 +18,16 @@ const IMAGES_PER_BATCH = 20;
 
 const PAGE_BYTE_COUNT = 100_000;
 
-/** The logo on the newest photo, or else that of the default template. */
+/** The newest logo among the photos, or else that of the default template. */
 async function findCoverLogoPath({ services, photos }: PartContext) {
   const { defaultTemplateId } = await readSettings(services.database);
   const { style } = await templateTable.getRecord(services.database, defaultTemplateId);
-  return photos.at(-1)?.templateSnapshot.logoUri ?? style.logoUri;
+  return (
+    photos
+      .map((photo) => photo.templateSnapshot.logoUri)
+      .filter(Boolean)
+      .at(-1) ?? style.logoUri
+  );
 }
 
 async function listReportPages(context: PartContext): Promise<NumberedPage[]> {

@@ -33,7 +33,7 @@ function hasLongNote({ note }: Photo, { photosPerPage }: ExportOptions): boolean
 }
 
 export function renderPhotoCaption(photo: Photo, prefix = ''): Markup {
-  const sourceMark = photo.isExternalSource && ` ${EXTERNAL_SOURCE_MARK}`;
+  const sourceMark = photo.isExternalSource && ` · GPS ${EXTERNAL_SOURCE_MARK}`;
   return markup`<h2>${prefix}Photo ${photo.photoNumber} <small>${formatCaptureTime(photo)}${sourceMark}</small></h2>`;
 }
 
@@ -58,8 +58,8 @@ function renderPhotoCell(images: InlineImages, photo: Photo, { project, options 
       ${renderPhotoFrame(images, photo)}
       ${options.includesMetadataTables && renderDetailTable(details)}
     </div>
-    ${options.includesMetadataTables && hash}
     ${note}
+    ${options.includesMetadataTables && hash}
   </section>`;
 }
 

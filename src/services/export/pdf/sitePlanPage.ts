@@ -1,7 +1,8 @@
 import { palette } from '@/theme/theme';
 import type { Photo } from '@/types/photo.types';
 import type { UnitSystem } from '@/types/template.types';
-import { formatNumberRanges } from '@/utils/format/remarks';
+import { hasLowAccuracy } from '@/utils/format/readings';
+import { formatNumberRanges, summarizeRemarks } from '@/utils/format/remarks';
 import { hasCoordinates } from '@/utils/geo';
 import { type Markup, markup } from '@/utils/markup';
 
@@ -49,26 +50,38 @@ function renderScaleBar(unitsPerMeter: number, units: UnitSystem): Markup {
   </g>`;
 }
 
-function listLegendEntries(markers: PlanMarker[], photos: Photo[]): string[] {
+function listLegendEntries(markers: PlanMarker[], omittedPhotos: Photo[]): string[] {
   const abbreviatedEntries = markers
     .filter((marker) => getMarkerLabel(marker).endsWith('+'))
-    .map((marker) => `${getMarkerLabel(marker)}: photos ${formatPhotoNumbers(marker.photos)}.`);
-  const unlocatedNumbers = formatPhotoNumbers(photos.filter((photo) => !hasCoordinates(photo)));
+    .map((marker) => `${getMarkerLabel(marker)} marks photos ${formatPhotoNumbers(marker.photos)}`);
+  const remarks = omittedPhotos.map((photo) => ({
+    photoNumber: photo.photoNumber,
+    reason: hasCoordinates(photo) ? 'not shown, low accuracy' : 'not shown, no position',
+  }));
   return [
-    'Numbers mark where photos were taken. Arrows show where the camera pointed.',
+    'Numbers mark where photos were taken',
+    'Arrows show where the camera pointed',
     ...abbreviatedEntries,
-    unlocatedNumbers && `Photos without a position: ${unlocatedNumbers}.`,
+    ...summarizeRemarks(remarks),
   ];
+}
+
+/** One position that is kilometers out would shrink the rest of the site to a point. */
+function selectPlottedPhotos(photos: Photo[]) {
+  const locatedPhotos = photos.filter(hasCoordinates);
+  const accuratePhotos = locatedPhotos.filter((photo) => !hasLowAccuracy(photo));
+  return accuratePhotos.length > 0 ? accuratePhotos : locatedPhotos;
 }
 
 /** Returns no page when no photo has coordinates. */
 export function createSitePlanPages(photos: Photo[]): ReportPage[] {
-  const locatedPhotos = photos.filter(hasCoordinates);
-  const newestPhoto = locatedPhotos.at(-1);
+  const plottedPhotos = selectPlottedPhotos(photos);
+  const omittedPhotos = photos.filter(({ id }) => !plottedPhotos.some((photo) => photo.id === id));
+  const newestPhoto = plottedPhotos.at(-1);
   if (!newestPhoto) {
     return [];
   }
-  const { markers, unitsPerMeter } = layOutSitePlan(locatedPhotos, MARKER_BOUNDS);
+  const { markers, unitsPerMeter } = layOutSitePlan(plottedPhotos, MARKER_BOUNDS);
   const body = markup`<h2>Site plan</h2>
     <svg viewBox="-260 -310 520 620" fill="${palette.navy}" text-anchor="middle" font-weight="700">
       <rect x="-259.5" y="-309.5" width="519" height="619" fill="${palette.offWhite}" stroke="${palette.ruleOnLight}"/>
@@ -78,6 +91,6 @@ export function createSitePlanPages(photos: Photo[]): ReportPage[] {
       ${markers.map(renderArrows)}
       ${markers.map(renderMarker)}
     </svg>
-    <p class="hint">${listLegendEntries(markers, photos).join(' ')}</p>`;
+    <p class="hint">${listLegendEntries(markers, omittedPhotos).join('. ')}.</p>`;
   return [{ className: 'plan', imagePaths: [], photoCount: 0, renderBody: () => body }];
 }

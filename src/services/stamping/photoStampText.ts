@@ -3,8 +3,13 @@ import type { Photo } from '@/types/photo.types';
 import type { Project } from '@/types/project.types';
 import type { StampContent, StampLine } from '@/types/stamp.types';
 
+/** "Unsorted" means that the photo has no project, so that name is not stamped. */
+export function getProjectContent({ name, siteRef, isDefault }: Project) {
+  return { projectName: isDefault ? '' : name, siteRef };
+}
+
 export function getStampContent(photo: Photo, project: Project): StampContent {
-  return { ...photo, projectName: project.name, siteRef: project.siteRef };
+  return { ...photo, ...getProjectContent(project) };
 }
 
 export function buildPhotoStampLines(photo: Photo, project: Project): StampLine[] {
