@@ -4,6 +4,7 @@ import type { FileStorage, StoragePath } from '@/types/file.types';
 import type { CaptureTime } from '@/types/photo.types';
 import { mergeAdjacentViews } from '@/utils/bytes';
 import { shiftToLocalTime } from '@/utils/localTime';
+import { processWithPrefetch } from '@/utils/scheduling';
 
 /** jszip does not write ZIP64, so it is limited to the 16-bit entry count. */
 export const MAX_ZIP_ENTRY_COUNT = 65_534;
@@ -68,18 +69,16 @@ export async function writeZipFile(
   const encodeNextEntry = createEntryEncoder(entries);
   const writer = await files.openWriter(outputPath);
   try {
-    let prefetchedRead: Promise<Uint8Array> | undefined;
-    for (const [index, entry] of entries.entries()) {
-      const bytes = await (prefetchedRead ?? entry.readBytes());
-      prefetchedRead = entries[index + 1]?.readBytes();
-      // A failed read is thrown by the next iteration; this only marks it as handled until then.
-      prefetchedRead?.catch(() => undefined);
-
-      for (const chunk of await encodeNextEntry(bytes)) {
-        await writer.writeChunk(chunk);
-      }
-      await entry.onWritten?.();
-    }
+    await processWithPrefetch(
+      entries,
+      (entry) => entry.readBytes(),
+      async (entry, bytes) => {
+        for (const chunk of await encodeNextEntry(bytes)) {
+          await writer.writeChunk(chunk);
+        }
+        await entry.onWritten?.();
+      },
+    );
   } finally {
     await writer.close();
   }

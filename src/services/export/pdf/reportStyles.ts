@@ -37,12 +37,13 @@ table { width: 100%; border-collapse: collapse; table-layout: fixed; line-height
 th, td { padding: 0.22em 0; border-bottom: 0.08em solid ${palette.ruleOnLight}; text-align: left; vertical-align: top; }
 th { width: 9.5em; padding-right: 0.6em; color: ${palette.secondaryOnLight}; font-weight: 400; }
 .picture, .logo { position: relative; }
-.frame img { position: absolute; inset: 0; width: 100%; height: 100%; object-fit: contain; object-position: top; }
+.frame img { position: absolute; inset: 0; width: 100%; height: 100%; object-fit: contain; object-position: left top; }
+.per-page-1 img, .per-page-2:not(.with-tables) img { object-position: top; }
 
 .cover, .plan { display: flex; flex-direction: column; gap: 1.2em; }
 .cover { gap: 2em; }
 .cover .logo { flex: 0 1 16em; width: 20em; }
-.cover .logo img { max-height: 8em; object-position: left top; }
+.cover .logo img { max-height: 8em; }
 .cover .band { flex: none; padding: 3em; border-bottom: 0.5em solid ${palette.orange};
   background: ${palette.navy}; color: ${palette.white}; }
 .cover h1 { font-size: 2.8em; line-height: 1.2; }
