@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { STAND_IN_ADDRESS } from '../standIns/lookupStandIn';
-import { measureStampDifference, readExif } from '../support/images';
+import { measureStampDifference, readExif, readPixel } from '../support/images';
 import { parseCsv, parsePlacemarks } from '../support/parsers';
 import {
   compareShotWithViewfinder,
@@ -44,6 +44,31 @@ test('3. a photo shows coordinates, accuracy, time, heading and altitude in orde
   const { difference } = await compareShotWithViewfinder(app);
 
   expect(difference).toBeLessThan(MAX_STAMP_DIFFERENCE);
+});
+
+test('3. the real expo-camera gives a stamped photo with the same readings', async ({
+  app,
+  context,
+}) => {
+  await context.grantPermissions(['camera']);
+  await app.setDevState({ camera: 'webcam' });
+  await app.tapButton('Open camera');
+
+  await app.takePhoto();
+
+  await app.tapButton('Last photo');
+  const { bytes } = await app.receiveSharedFile('Share image');
+  // Chromium's fake device shows a green frame, to which the stamp's navy background adds blue.
+  const [, frameGreen, frameBlue] = await readPixel(bytes, 0.995, 0.3);
+  const [, , stampBlue] = await readPixel(bytes, 0.995, 0.995);
+  expect(frameGreen).toBeGreaterThan(100);
+  expect(stampBlue - frameBlue).toBeGreaterThan(30);
+  expect(await readExif(bytes)).toMatchObject({
+    latitude: expect.closeTo(FIX.lat, 6),
+    GPSHPositioningError: 4,
+    GPSImgDirection: 47,
+    GPSAltitude: 281,
+  });
 });
 
 test('4. with location denied the photo is saved and reads "Location off"', async ({
