@@ -13,7 +13,12 @@ let sharedPage: Page | undefined;
 
 async function getIsolatedPage(): Promise<Page> {
   if (!sharedPage || sharedPage.isClosed()) {
-    const browser = await chromium.launch(getLaunchOptions());
+    // Playwright's own handlers would keep the server running after these signals.
+    const browser = await chromium.launch({
+      ...getLaunchOptions(),
+      handleSIGTERM: false,
+      handleSIGHUP: false,
+    });
     sharedPage = await browser.newPage({ javaScriptEnabled: false, offline: true });
   }
   return sharedPage;
